@@ -1,0 +1,24 @@
+/** The version of the storage format and of the backup format. */
+export const SCHEMA_VERSION = 1;
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
+
+export interface Settings {
+  /** ISO 4217 code. */
+  currency: string;
+  defaultOffsetMin: number;
+  /** Valid on this phone only. */
+  calendarId?: string;
+  schemaVersion: number;
+  /** Absent means `system`. */
+  appearance?: Appearance;
+  lastBackupAt?: string;
+  /** The time of the oldest record change that no backup holds. */
+  changedSinceBackupAt?: string;
+  backupSuggestionDismissedAt?: string;
+}
+
+export function createDefaultSettings(currency: string): Settings {
+  return { currency, defaultOffsetMin: 15, schemaVersion: SCHEMA_VERSION };
+}

@@ -1,0 +1,4 @@
+export interface HapticsService {
+  /** Plays a light impact. Never throws. */
+  playConfirmation(): void;
+}
