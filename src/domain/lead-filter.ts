@@ -1,0 +1,94 @@
+import { subDays } from 'date-fns/subDays';
+
+import { getAgenda, getNextItemsByLeadId } from './agenda';
+import { listRecords } from './collection';
+import type { Database } from './database';
+import type { Label } from './label';
+import { getLastContactsByLeadId } from './last-contact';
+import { isOpenStatus, type Lead, type LeadStatus, type Priority } from './lead';
+
+export const RECENT_CONTACT_DAY_COUNT = 14;
+
+/** Both values select open leads only. */
+export type Attention = 'no-follow-up' | 'no-recent-contact';
+
+/** A lead must match every field, and any one value of a list. An empty list matches every lead. */
+export interface LeadFilter {
+  statuses: LeadStatus[];
+  priorities: Priority[];
+  /** `null` matches leads with no source. */
+  sourceIds: (string | null)[];
+  /** `null` matches leads with no category. */
+  categoryIds: (string | null)[];
+  attention?: Attention;
+  /** Epoch milliseconds, inclusive. */
+  createdSince?: number;
+}
+
+type LeadPredicate = (lead: Lead) => boolean;
+
+function createAttentionPredicate(
+  database: Database,
+  attention: Attention,
+  now: number,
+): LeadPredicate {
+  if (attention === 'no-follow-up') {
+    const nextItems = getNextItemsByLeadId(getAgenda(database));
+    return (lead) => isOpenStatus(lead.status) && !nextItems.has(lead.id);
+  }
+  const lastContacts = getLastContactsByLeadId(database.activities);
+  const cutoffAt = subDays(now, RECENT_CONTACT_DAY_COUNT).toISOString();
+  return (lead) =>
+    isOpenStatus(lead.status) && (lastContacts.get(lead.id)?.at ?? lead.createdAt) <= cutoffAt;
+}
+
+function listPredicates(
+  database: Database,
+  { statuses, priorities, sourceIds, categoryIds, attention, createdSince }: Partial<LeadFilter>,
+  now: number,
+): LeadPredicate[] {
+  const predicates: LeadPredicate[] = [];
+  if (statuses?.length) predicates.push((lead) => statuses.includes(lead.status));
+  if (priorities?.length) predicates.push((lead) => priorities.includes(lead.priority));
+  if (sourceIds?.length) predicates.push((lead) => sourceIds.includes(lead.sourceId ?? null));
+  if (categoryIds?.length) predicates.push((lead) => categoryIds.includes(lead.categoryId ?? null));
+  if (attention) predicates.push(createAttentionPredicate(database, attention, now));
+  if (createdSince !== undefined) {
+    const createdSinceAt = new Date(createdSince).toISOString();
+    predicates.push((lead) => lead.createdAt >= createdSinceAt);
+  }
+  return predicates;
+}
+
+/** Returns the leads that match `filter`, in arbitrary order. */
+export function filterLeads(
+  database: Database,
+  filter: Partial<LeadFilter>,
+  now: number,
+): readonly Lead[] {
+  return listPredicates(database, filter, now).reduce(
+    (leads, predicate) => leads.filter(predicate),
+    listRecords(database.leads),
+  );
+}
+
+function keepExistingIds(
+  ids: readonly (string | null)[],
+  labels: readonly Label[],
+): (string | null)[] {
+  return ids.filter((id) => id === null || labels.some((label) => label.id === id));
+}
+
+/** Fills in the absent lists of `filter`, and drops the ids of deleted sources and categories. */
+export function normalizeFilter(
+  filter: Partial<LeadFilter>,
+  { sources, categories }: Pick<Database, 'sources' | 'categories'>,
+): LeadFilter {
+  return {
+    ...filter,
+    statuses: filter.statuses ?? [],
+    priorities: filter.priorities ?? [],
+    sourceIds: keepExistingIds(filter.sourceIds ?? [], sources),
+    categoryIds: keepExistingIds(filter.categoryIds ?? [], categories),
+  };
+}
