@@ -1,0 +1,9 @@
+import type { HapticsService } from '@/services/haptics';
+
+export class FakeHaptics implements HapticsService {
+  confirmationCount = 0;
+
+  playConfirmation(): void {
+    this.confirmationCount++;
+  }
+}
