@@ -6,6 +6,7 @@ import { getPartition, getRecordsOfLead, type Collection } from './collection';
 import type { Database } from './database';
 import type { Lead } from './lead';
 import { memoizeByReference } from './memoize';
+import { isRepeating } from './recurrence';
 import { getCurrentDueAt, type Reminder, type ReminderType } from './reminder';
 
 /** Identifies one occurrence of an agenda item. */
@@ -100,7 +101,7 @@ export function splitAgenda(agenda: readonly AgendaItem[], now: number): AgendaS
   };
 }
 
-export function getItemType(item: AgendaItem): ReminderType {
+export function getItemType(item: Pick<AgendaItem, 'reminder'>): ReminderType {
   return item.reminder?.type ?? 'followup';
 }
 
@@ -108,8 +109,7 @@ export function getItemType(item: AgendaItem): ReminderType {
 export function findOpenItem(source: AgendaSource, occurrence: Occurrence): AgendaItem | undefined {
   const item = getLeadAgenda(source, occurrence.leadId).find(({ id }) => id === occurrence.id);
   if (!item) return undefined;
-  const isRepeating = item.reminder !== undefined && item.reminder.repeat !== 'none';
-  const isOpen = isRepeating
+  const isOpen = isRepeating(item.reminder)
     ? occurrence.dueTime >= item.dueTime
     : occurrence.dueTime === item.dueTime;
   return isOpen ? item : undefined;

@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import { memoizeByReference } from './memoize';
 
 /** The count and the hash in `getPartitionIndex` are part of the storage format. */
-const PARTITION_COUNT = 128;
+export const PARTITION_COUNT = 128;
 
 /** A lead, or a record that belongs to the lead `leadId`. */
 export interface LeadRecord {

@@ -43,6 +43,19 @@ export function getCurrentDueAt(reminder: Reminder): string {
   return reminder.snoozedUntil ?? reminder.dueAt;
 }
 
+export function getOffsetMs({ offsetMin }: Pick<Reminder, 'offsetMin'>): number {
+  return offsetMin * 60_000;
+}
+
+/** Reports whether the reminder is still to come although its alert time has passed. */
+export function isAlertTimeMissed(
+  reminder: Pick<Reminder, 'dueAt' | 'offsetMin'>,
+  now: number,
+): boolean {
+  const dueTime = Date.parse(reminder.dueAt);
+  return dueTime > now && dueTime - getOffsetMs(reminder) <= now;
+}
+
 export function formatOffset(offsetMin: number): string {
   if (offsetMin === 0) return 'On time';
   if (offsetMin === 60) return '1 hour before';

@@ -17,3 +17,9 @@ export function combineOperations(operations: readonly Operation[]): Operation {
   return (database, context) =>
     operations.reduce((current, operation) => operation(current, context), database);
 }
+
+/** The database immediately before and after a committed operation. */
+export interface Commit {
+  before: Database;
+  after: Database;
+}

@@ -1,0 +1,73 @@
+import {
+  findOpenItem,
+  getAgenda,
+  getItemType,
+  splitAgenda,
+  type AgendaItem,
+  type Occurrence,
+} from '@/domain/agenda';
+import { withRecords, type Database } from '@/domain/database';
+import { withNotificationId } from '@/domain/notification-schedule';
+import { advanceReminder, isRepeating } from '@/domain/recurrence';
+import { REMINDER_TYPE_NAMES, type Reminder } from '@/domain/reminder';
+
+import { logActivity } from './activity-operations';
+import type { Operation } from './operation';
+import { sharesFollowUp, withFollowUp, withoutReminder, withReminder } from './reminder-operations';
+
+function completeReminder(reminder: Reminder, completedUntil: number): Reminder {
+  if (isRepeating(reminder)) return advanceReminder(reminder, completedUntil);
+  return { ...reminder, done: true, snoozedUntil: undefined, calendarEventId: undefined };
+}
+
+/** Does nothing if `occurrence` was already completed, moved or deleted. */
+export function completeItem(occurrence: Occurrence): Operation {
+  return (database, context) => {
+    const item = findOpenItem(database, occurrence);
+    if (!item) return database;
+    // A notification can name a later occurrence than the current one, shortly before it is due.
+    const isLaterOccurrence = occurrence.dueTime > item.dueTime;
+    const completedUntil = Math.max(context.now, isLaterOccurrence ? occurrence.dueTime : 0);
+    const updated = item.reminder
+      ? withReminder(database, completeReminder(item.reminder, completedUntil))
+      : withFollowUp(database, item.lead);
+    const detail = `${REMINDER_TYPE_NAMES[getItemType(item)]} done`;
+    return logActivity({ leadId: item.leadId, kind: 'reminder_done', detail })(updated, context);
+  };
+}
+
+/** Deletes a follow-up, or a reminder with all of its occurrences. */
+export function deleteItem(occurrence: Occurrence): Operation {
+  return (database) => {
+    const item = findOpenItem(database, occurrence);
+    if (!item) return database;
+    return item.reminder
+      ? withoutReminder(database, item.reminder)
+      : withFollowUp(database, item.lead);
+  };
+}
+
+function withSnoozedItems(database: Database, items: AgendaItem[], time: number): Database {
+  const snoozedUntil = new Date(time).toISOString();
+  return withRecords(database, {
+    leads: items
+      .filter(({ lead, reminder }) => !reminder || sharesFollowUp(reminder, lead))
+      .map(({ lead }) => ({ ...lead, nextFollowUpAt: snoozedUntil })),
+    reminders: items.flatMap(({ reminder }) =>
+      reminder ? [withNotificationId({ ...reminder, snoozedUntil })] : [],
+    ),
+  });
+}
+
+/** Moves the current occurrence to `time`. A series keeps its own time. */
+export function snoozeItem(occurrence: Occurrence, time: number): Operation {
+  return (database) => {
+    const item = findOpenItem(database, occurrence);
+    return item ? withSnoozedItems(database, [item], time) : database;
+  };
+}
+
+export function snoozeOverdueItems(time: number): Operation {
+  return (database, { now }) =>
+    withSnoozedItems(database, splitAgenda(getAgenda(database), now).overdue, time);
+}

@@ -1,0 +1,86 @@
+import { findRecord } from '@/domain/collection';
+import { findLead, withoutRecords, withRecords, type Database } from '@/domain/database';
+import type { Lead } from '@/domain/lead';
+import { withNotificationId } from '@/domain/notification-schedule';
+import {
+  getCurrentDueAt,
+  isAlertTimeMissed,
+  REMINDER_TYPE_NAMES,
+  type Reminder,
+} from '@/domain/reminder';
+
+import { logActivity } from './activity-operations';
+import type { Operation } from './operation';
+
+export type ReminderFields = Pick<Reminder, 'type' | 'dueAt' | 'offsetMin' | 'repeat' | 'message'>;
+export type ReminderKey = Pick<Reminder, 'id' | 'leadId'>;
+
+interface ReminderInput extends ReminderKey {
+  fields: ReminderFields;
+  /** False removes an existing calendar event. The calendar synchronization creates events. */
+  isInCalendar: boolean;
+  /** True when the reminder is created from the lead's follow-up, which then moves with it. */
+  isFollowUp?: boolean;
+}
+
+export function sharesFollowUp(reminder: Reminder, lead: Lead): boolean {
+  return !reminder.done && getCurrentDueAt(reminder) === lead.nextFollowUpAt;
+}
+
+export function withFollowUp(database: Database, lead: Lead, nextFollowUpAt?: string): Database {
+  return withRecords(database, { leads: [{ ...lead, nextFollowUpAt }] });
+}
+
+/** Stores `reminder`. A follow-up that its previous version shared moves or ends with it. */
+export function withReminder(database: Database, reminder: Reminder): Database {
+  const lead = findLead(database, reminder.leadId);
+  const previous = findRecord(database.reminders, reminder);
+  const updated = withRecords(database, { reminders: [withNotificationId(reminder)] });
+  if (!lead || !previous || !sharesFollowUp(previous, lead)) return updated;
+  return withFollowUp(updated, lead, reminder.done ? undefined : getCurrentDueAt(reminder));
+}
+
+/** Removes `reminder`, and the follow-up that it shares. */
+export function withoutReminder(database: Database, reminder: Reminder): Database {
+  const lead = findLead(database, reminder.leadId);
+  const updated = withoutRecords(database, { reminders: [reminder] });
+  return lead && sharesFollowUp(reminder, lead) ? withFollowUp(updated, lead) : updated;
+}
+
+/** Clears any snooze. An alert time that has already passed is replaced by the due time. */
+export function editReminder(
+  reminder: Reminder,
+  fields: Partial<ReminderFields>,
+  now: number,
+): Reminder {
+  const edited = { ...reminder, ...fields };
+  return {
+    ...edited,
+    snoozedUntil: isAlertTimeMissed(edited, now) ? edited.dueAt : undefined,
+    seriesMinuteOfDay: edited.dueAt === reminder.dueAt ? reminder.seriesMinuteOfDay : undefined,
+  };
+}
+
+/** Creates the reminder `id`, or edits it if it exists. */
+export function saveReminder(input: ReminderInput): Operation {
+  const { id, leadId, fields } = input;
+  return (database, context) => {
+    const lead = findLead(database, leadId);
+    if (!lead) return database;
+    const previous = findRecord(database.reminders, input);
+    const calendarEventId = input.isInCalendar ? previous?.calendarEventId : undefined;
+    const base = { ...fields, ...previous, id, leadId, done: false, calendarEventId };
+    const moved = input.isFollowUp ? withFollowUp(database, lead, fields.dueAt) : database;
+    const updated = withReminder(moved, editReminder(base, fields, context.now));
+    const detail = `${REMINDER_TYPE_NAMES[fields.type]} reminder ${previous ? 'changed' : 'set'}`;
+    return logActivity({ leadId, kind: 'reminder_set', detail })(updated, context);
+  };
+}
+
+export function setCalendarEventId(key: ReminderKey, calendarEventId: string): Operation {
+  return (database) => {
+    const reminder = findRecord(database.reminders, key);
+    if (!reminder || reminder.done) return database;
+    return withRecords(database, { reminders: [{ ...reminder, calendarEventId }] });
+  };
+}

@@ -1,0 +1,26 @@
+import { endOfDay } from 'date-fns/endOfDay';
+
+import { countItemsDueBefore, getAgenda } from '@/domain/agenda';
+
+import type { StateStore } from './app-state';
+
+/** Advances `now` when the next item falls due and at midnight. Returns the stop function. */
+export function startClock(state: StateStore): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const scheduleTick = (): void => {
+    const { database, now } = state.getState();
+    const agenda = getAgenda(database);
+    const nextDueTime = agenda[countItemsDueBefore(agenda, now)]?.dueTime ?? Infinity;
+    const tickTime = Math.min(nextDueTime, endOfDay(now).getTime()) + 1;
+    clearTimeout(timer);
+    timer = setTimeout(() => state.setState({ now: Date.now() }), tickTime - Date.now());
+  };
+
+  const unsubscribe = state.subscribe(scheduleTick);
+  scheduleTick();
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
