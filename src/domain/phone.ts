@@ -1,6 +1,25 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import {
+  getCountries,
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/min';
+import once from 'lodash/once';
 
 const SUFFIX_DIGIT_COUNT = 7;
+const CALLING_CODE_LENGTHS = [1, 2, 3];
+
+export interface PhoneParts {
+  digits: string;
+  /** Set for a number that starts with + or 00. */
+  callingCode?: string;
+  /** The digits after the calling code, without leading zeros. */
+  nationalDigits: string;
+}
+
+const getCallingCodes = once(
+  (): ReadonlySet<string> => new Set(getCountries().map((code) => getCountryCallingCode(code))),
+);
 
 export function getDigits(text: string): string {
   return text.replace(/\D/g, '');
@@ -14,17 +33,41 @@ export function getPhoneSuffix(phone: string): string {
   return getDigits(phone).slice(-SUFFIX_DIGIT_COUNT);
 }
 
-/** Reports whether `international` has a country code and `other` is the same number there. */
-function matchesInCountry(international: string, other: string): boolean {
-  const parsed = parsePhoneNumberFromString(international);
-  if (!parsed) return false;
-  const defaultCallingCode = parsed.countryCallingCode;
-  return parsePhoneNumberFromString(other, { defaultCallingCode })?.number === parsed.number;
+/** Splits a whole number or the start of one. It does not parse, so it is fast. */
+export function splitPhone(phone: string): PhoneParts {
+  const digits = getDigits(phone);
+  const significantDigits = digits.replace(/^0+/, '');
+  if (!phone.includes('+') && !digits.startsWith('00')) {
+    return { digits, nationalDigits: significantDigits };
+  }
+  // No calling code is a prefix of another.
+  const callingCode = CALLING_CODE_LENGTHS.map((length) => significantDigits.slice(0, length)).find(
+    (prefix) => getCallingCodes().has(prefix),
+  );
+  const nationalDigits = callingCode ? significantDigits.slice(callingCode.length) : '';
+  return { digits, callingCode, nationalDigits: nationalDigits.replace(/^0+/, '') };
 }
 
-/** `regionCode` resolves international dialling prefixes such as 00 and 011. */
+/** 00 is the international dialling prefix of most countries. */
+function replaceDiallingPrefix(phone: string): string {
+  return phone.replace(/^00/, '+');
+}
+
+/** Reports whether `international` has a country code and `other` is the same number there. */
+function matchesInCountry(international: string, other: string): boolean {
+  const parsed = parsePhoneNumberFromString(replaceDiallingPrefix(international));
+  if (!parsed) return false;
+  const defaultCallingCode = parsed.countryCallingCode;
+  const otherParsed = parsePhoneNumberFromString(replaceDiallingPrefix(other), {
+    defaultCallingCode,
+  });
+  return otherParsed?.number === parsed.number;
+}
+
+/** `regionCode` resolves other international dialling prefixes, such as 011. */
 export function isSamePhone(first: string, second: string, regionCode?: string): boolean {
-  if (getPhoneSuffix(first) !== getPhoneSuffix(second)) return false;
+  const suffix = getPhoneSuffix(first);
+  if (!suffix || suffix !== getPhoneSuffix(second)) return false;
   if (getDigits(first) === getDigits(second)) return true;
   if (matchesInCountry(first, second) || matchesInCountry(second, first)) return true;
   if (!regionCode || !isSupportedCountry(regionCode)) return false;
