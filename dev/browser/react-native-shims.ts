@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+
+/** The shape of a `forwardRef` component, which Text and TextInput have in react-native-web. */
+interface ForwardRefComponent {
+  render: (props: TextProps, ref: unknown) => ReactNode;
+}
+
+function scaleTextProps(props: TextProps, fontScale: number): TextProps {
+  if (props.allowFontScaling === false) return props;
+  const scale = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  const scaledStyles = [
+    fontSize === undefined ? null : { fontSize: fontSize * scale },
+    lineHeight === undefined ? null : { lineHeight: lineHeight * scale },
+  ];
+  return { ...props, style: [props.style, ...scaledStyles] };
+}
+
+/** Scales text as a phone's font size setting does. `adjustsFontSizeToFit` stays unsupported. */
+function applyFontScale(fontScale: number): void {
+  for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
+    const { render } = component;
+    component.render = (props, ref) => render(scaleTextProps(props, fontScale), ref);
+  }
+}
+
+/** Reports the width of the phone frame, which is the page's body, instead of the window's. */
+function applyPhoneDimensions(fontScale: number): void {
+  const getDimensions = Dimensions.get.bind(Dimensions);
+  Dimensions.get = (name) =>
+    Object.assign(getDimensions(name), { width: document.body.clientWidth, fontScale });
+  // The library passes this same object to later listeners.
+  Dimensions.addEventListener('change', () => Dimensions.get('window'));
+}
+
+/** Supplies the parts of React Native that react-native-web lacks. */
+export function installReactNativeShims(fontScale: number): void {
+  // BottomSheetTextInput calls this function on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  applyPhoneDimensions(fontScale);
+  if (fontScale !== 1) applyFontScale(fontScale);
+}

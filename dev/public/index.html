@@ -1,0 +1,88 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html {
+        height: 100%;
+        background: light-dark(#d5ddd8, #2a332f);
+        color-scheme: light dark;
+      }
+      /* The phone. Layout containment makes it the containing block of fixed-position dialogs. */
+      body {
+        height: 100%;
+        margin: 0 auto;
+        overflow: hidden;
+        contain: layout paint;
+      }
+      @media (min-width: 600px) {
+        body {
+          width: 390px;
+          border-radius: 36px;
+          box-shadow: 0 0 48px rgb(0 0 0 / 25%);
+        }
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input:focus,
+      textarea:focus {
+        outline: none;
+      }
+      /* react-native-safe-area-context reads the insets from this element's padding. */
+      body > [style*='safe-area-inset-top'] {
+        padding: 47px 0 34px !important;
+      }
+
+      /* What the operating system would draw above the app. */
+      #system-banners {
+        position: fixed;
+        inset: 8px 8px auto;
+        z-index: 10000;
+        display: grid;
+        gap: 8px;
+      }
+      #system-banners > div {
+        display: flex;
+        flex-wrap: wrap;
+        border-radius: 18px;
+        background: #303033;
+        box-shadow: 0 6px 24px rgb(0 0 0 / 35%);
+      }
+      #system-banners button {
+        flex: 1;
+        padding: 12px 16px;
+        border: 0;
+        background: none;
+        color: #fff;
+        font:
+          14px/20px system-ui,
+          sans-serif;
+        cursor: pointer;
+      }
+      #system-banners button:first-child {
+        flex-basis: 100%;
+        text-align: left;
+        white-space: pre-line;
+        overflow-wrap: anywhere;
+      }
+      #system-banners button:first-child::first-line {
+        font-weight: 700;
+      }
+      #system-banners button + button {
+        border-top: 1px solid #4a4a4e;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <div id="system-banners" role="status"></div>
+  </body>
+</html>
