@@ -1,0 +1,31 @@
+import type { Database } from '@/domain/database';
+import type { Settings } from '@/domain/settings';
+
+import type { Operation } from './operation';
+
+type Preferences = Pick<Settings, 'currency' | 'defaultOffsetMin' | 'calendarId' | 'appearance'>;
+
+function withSettings(database: Database, fields: Partial<Settings>): Database {
+  return { ...database, settings: { ...database.settings, ...fields } };
+}
+
+export function updateSettings(fields: Partial<Preferences>): Operation {
+  return (database) => withSettings(database, fields);
+}
+
+/** Records a backup of `backedUp`. Records that have changed since still count as not backed up. */
+export function recordBackup(backedUp: Database): Operation {
+  return (database, { now }) => {
+    const lastBackupAt = new Date(now).toISOString();
+    const hasLaterChange = (Object.keys(database) as (keyof Database)[]).some(
+      (name) => name !== 'settings' && database[name] !== backedUp[name],
+    );
+    const changedSinceBackupAt = hasLaterChange ? lastBackupAt : undefined;
+    return withSettings(database, { lastBackupAt, changedSinceBackupAt });
+  };
+}
+
+export function dismissBackupSuggestion(): Operation {
+  return (database, { now }) =>
+    withSettings(database, { backupSuggestionDismissedAt: new Date(now).toISOString() });
+}

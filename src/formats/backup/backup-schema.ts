@@ -1,0 +1,146 @@
+import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod';
+
+import {
+  ACTIVITY_KINDS,
+  CONTACT_CHANNELS,
+  CONTACT_OUTCOMES,
+  type Activity,
+} from '@/domain/activity';
+import { MAX_LABEL_NAME_LENGTH, type Label } from '@/domain/label';
+import { LEAD_STATUSES, PRIORITIES, type Lead } from '@/domain/lead';
+import { MAX_ESTIMATED_VALUE } from '@/domain/lead-rules';
+import { MAX_NOTE_LENGTH, type Note } from '@/domain/note';
+import { REMINDER_TYPES, REPEATS, type Reminder } from '@/domain/reminder';
+import { APPEARANCES } from '@/domain/settings';
+
+export const BACKUP_APP_ID = 'lead-tracker';
+
+// These limits exceed those of the forms, so every stored record is valid. At six bytes for each
+// character, the worst case of JSON, the largest valid record still fits one storage chunk.
+const MAX_ID_LENGTH = 200;
+const MAX_TEXT_LENGTH = 5000;
+const MAX_DETAIL_LENGTH = 20_000;
+
+const MINUTES_PER_DAY = 24 * 60;
+const MAX_OFFSET_MIN = 366 * MINUTES_PER_DAY;
+const CANONICAL_TIMESTAMP = /^.{10}T.{12}Z$/;
+/** With no zone, a timestamp is local time. */
+const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)?$/;
+
+/** Returns an invalid `timestamp` unchanged: the format check reports it. */
+function normalizeTimestamp(timestamp: string): string {
+  if (CANONICAL_TIMESTAMP.test(timestamp) || !ISO_TIMESTAMP.test(timestamp)) return timestamp;
+  const date = parseISO(timestamp);
+  return Number.isNaN(date.getTime()) ? timestamp : date.toISOString();
+}
+
+const id = z.string().max(MAX_ID_LENGTH);
+const text = z.string().max(MAX_TEXT_LENGTH);
+const timestamp = z
+  .string()
+  .overwrite(normalizeTimestamp)
+  .check(z.iso.datetime({ precision: 3 }));
+const status = z.enum(LEAD_STATUSES);
+const offsetMin = z.int().min(0).max(MAX_OFFSET_MIN);
+
+const leadSchema: z.ZodType<Lead> = z.object({
+  id,
+  firstName: text.default(''),
+  lastName: text.optional(),
+  company: text.optional(),
+  phone: text.optional(),
+  email: text.optional(),
+  sourceId: id.optional(),
+  categoryId: id.optional(),
+  priority: z.enum(PRIORITIES),
+  status,
+  estimatedValue: z.number().min(0).max(MAX_ESTIMATED_VALUE).optional(),
+  nextFollowUpAt: timestamp.optional(),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+  statusChangedAt: timestamp,
+});
+
+const noteSchema: z.ZodType<Note> = z.object({
+  id,
+  leadId: id,
+  body: z.string().max(MAX_NOTE_LENGTH),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+
+const reminderSchema: z.ZodType<Reminder> = z.object({
+  id,
+  leadId: id,
+  type: z.enum(REMINDER_TYPES),
+  dueAt: timestamp,
+  offsetMin,
+  repeat: z.enum(REPEATS),
+  message: text.optional(),
+  done: z.boolean(),
+  snoozedUntil: timestamp.optional(),
+  seriesMinuteOfDay: z
+    .int()
+    .min(0)
+    .max(MINUTES_PER_DAY - 1)
+    .optional(),
+  // Never stored: it only tells a restore that the reminder had an event.
+  calendarEventId: z.string().optional(),
+});
+
+const activitySchema: z.ZodType<Activity> = z.object({
+  id,
+  leadId: id,
+  kind: z.enum(ACTIVITY_KINDS),
+  detail: z.string().max(MAX_DETAIL_LENGTH).default(''),
+  at: timestamp,
+  fromStatus: status.optional(),
+  toStatus: status.optional(),
+  channel: z.enum(CONTACT_CHANNELS).optional(),
+  outcome: z.enum(CONTACT_OUTCOMES).optional(),
+});
+
+const labelSchema: z.ZodType<Label> = z.object({
+  id,
+  name: z.string().max(MAX_LABEL_NAME_LENGTH).regex(/\S/),
+});
+
+export const RECORD_SCHEMAS = {
+  sources: labelSchema,
+  categories: labelSchema,
+  leads: leadSchema,
+  notes: noteSchema,
+  reminders: reminderSchema,
+  activities: activitySchema,
+};
+export type ListName = keyof typeof RECORD_SCHEMAS;
+
+export const settingsSchema = z.object({
+  currency: z
+    .string()
+    .regex(/^[a-z]{3}$/i)
+    .toUpperCase()
+    .optional(),
+  defaultOffsetMin: offsetMin.optional(),
+  appearance: z.enum(APPEARANCES).optional(),
+});
+
+// Every version of the format has these two fields.
+export const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID) });
+export const versionSchema = z.object({ schemaVersion: z.int().min(1) });
+
+// The records are validated one by one afterwards, in time slices.
+const list = z.custom<unknown[]>(Array.isArray);
+
+export const documentSchema = z.object({
+  exportedAt: timestamp,
+  settings: z.looseObject({}),
+  sources: list,
+  categories: list,
+  leads: list,
+  notes: list,
+  reminders: list,
+  activities: list,
+});
+export type BackupDocument = z.infer<typeof documentSchema>;

@@ -1,0 +1,34 @@
+import type { Database } from '@/domain/database';
+import { SCHEMA_VERSION } from '@/domain/settings';
+import type { ProgressListener } from '@/domain/time-slicing';
+
+import { BACKUP_APP_ID } from './backup-schema';
+import { stringifyInLines } from './json-layout';
+
+/** Returns the fields that precede the record lists. `now` is in epoch milliseconds. */
+export function createBackupHeader({ settings }: Database, now: number): object {
+  const { currency, defaultOffsetMin, appearance } = settings;
+  return {
+    app: BACKUP_APP_ID,
+    schemaVersion: SCHEMA_VERSION,
+    exportedAt: new Date(now).toISOString(),
+    settings: { currency, defaultOffsetMin, appearance, schemaVersion: SCHEMA_VERSION },
+  };
+}
+
+export function serializeBackup(
+  database: Database,
+  now: number,
+  onProgress?: ProgressListener,
+): Promise<string> {
+  const { sources, categories, leads, notes, reminders, activities } = database;
+  const lists = {
+    sources: [sources],
+    categories: [categories],
+    leads,
+    notes,
+    reminders,
+    activities,
+  };
+  return stringifyInLines(createBackupHeader(database, now), lists, onProgress);
+}
