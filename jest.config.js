@@ -7,11 +7,34 @@ const PATH_ALIASES = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
+/** Name prefixes of the packages that ship ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  '@exodus/bytes',
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'expo',
+  'fast-check',
+  'pure-rand',
+  'react-error-boundary',
+  'react-native',
+  'standard-navigation',
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  '/node_modules/@react-native/babel-preset/',
+  '/node_modules/react-native-reanimated/plugin/',
+];
+
 /** Layers that import no React Native module, so one run covers both platforms. */
 const logicProject = {
   displayName: 'logic',
   testMatch: ['<rootDir>/test/{domain,formats,storage,store,config,dev}/**/*.test.ts'],
   moduleNameMapper: PATH_ALIASES,
+  transformIgnorePatterns,
 };
 
 function createPlatformProject(platform) {
@@ -19,7 +42,13 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{acceptance,screens,components,services}/**/*.test.{ts,tsx}'],
-    moduleNameMapper: PATH_ALIASES,
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup-native-modules.ts'],
+    moduleNameMapper: {
+      ...PATH_ALIASES,
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+    },
+    transformIgnorePatterns,
   };
 }
 

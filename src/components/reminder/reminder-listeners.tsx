@@ -1,0 +1,3 @@
+export function ReminderListeners(): null {
+  return null;
+}

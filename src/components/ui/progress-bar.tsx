@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from '@/theme/theme';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
+  const { tw } = useTheme();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={tw`h-2.5 overflow-hidden rounded-full bg-track`}
+    >
+      <View style={[tw`h-full rounded-full bg-primary`, { width: `${percent}%` }]} />
+    </View>
+  );
+}

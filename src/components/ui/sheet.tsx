@@ -1,0 +1,148 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { Pressable, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createRequiredContext } from '@/hooks/create-required-context';
+import { useBackButton } from '@/hooks/use-back-button';
+import { useBottomMargin } from '@/theme/layout';
+import { useTheme } from '@/theme/theme';
+
+import { OVERLAY_ANIMATION_MS, useOverlay } from './overlay';
+import { Text } from './text';
+import { useDialogs } from './use-dialogs';
+
+const ANIMATION_CONFIG = { duration: OVERLAY_ANIMATION_MS };
+const FOCUSED_FIELD_TOP_MARGIN = 40;
+
+/** `BottomSheet` takes components, not elements, so its backdrop and footer read this context. */
+const [SheetContext, useSheet] = createRequiredContext<{ footer: ReactNode; dismiss: () => void }>(
+  'SheetContext',
+);
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { dismiss } = useSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+    >
+      <Pressable role="button" aria-label="Close" onPress={dismiss} style={{ flex: 1 }} />
+    </BottomSheetBackdrop>
+  );
+}
+
+function SheetFooter(props: BottomSheetFooterProps): ReactNode {
+  const { tw } = useTheme();
+  const { footer } = useSheet();
+  const paddingBottom = useBottomMargin();
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[tw`gap-1 bg-surface px-4 pt-2`, { paddingBottom }]}>{footer}</View>
+    </BottomSheetFooter>
+  );
+}
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Pinned below the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+  /** While true, the sheet asks before it is dismissed. */
+  hasUnsavedText?: boolean;
+  children: ReactNode;
+}
+
+/** The root of an element passed to `useOpenOverlay`. */
+export function Sheet({
+  title,
+  subtitle,
+  footer,
+  hasUnsavedText,
+  children,
+}: SheetProps): ReactNode {
+  const { tw } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const bottomMargin = useBottomMargin();
+  const { close, isClosing, isTopmost } = useOverlay();
+  const { confirmDiscard } = useDialogs();
+  const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<ComponentRef<typeof View>>(null);
+
+  function dismiss(): void {
+    if (!hasUnsavedText) return close();
+    void confirmDiscard().then((shouldDiscard) => shouldDiscard && close());
+  }
+
+  /** The keyboard shortens a tall sheet, which can push the focused field out of view. */
+  function revealFocusedField(): void {
+    if (!contentRef.current || !isTopmost) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_, y) =>
+      scrollRef.current?.scrollTo({
+        y: Math.max(0, y - FOCUSED_FIELD_TOP_MARGIN),
+        animated: false,
+      }),
+    );
+  }
+
+  useBackButton(dismiss, isTopmost);
+  useEffect(() => {
+    if (isClosing) sheetRef.current?.forceClose();
+  }, [isClosing]);
+
+  return (
+    <SheetContext value={{ footer, dismiss }}>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        topInset={top + 8}
+        animationConfigs={ANIMATION_CONFIG}
+        enablePanDownToClose={!hasUnsavedText}
+        keyboardBlurBehavior="restore"
+        onClose={close}
+        backdropComponent={SheetBackdrop}
+        footerComponent={footer ? SheetFooter : undefined}
+        backgroundStyle={tw`rounded-t-3xl bg-surface`}
+        handleIndicatorStyle={tw`w-10 bg-input-border`}
+      >
+        <BottomSheetScrollView
+          ref={scrollRef}
+          enableFooterMarginAdjustment={Boolean(footer)}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealFocusedField}
+        >
+          <View
+            ref={contentRef}
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={dismiss}
+            style={[tw`gap-4 px-4`, { paddingBottom: footer ? 8 : bottomMargin + 4 }]}
+          >
+            <View>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </SheetContext>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { useTabBarClearance } from '@/theme/layout';
+import { useTheme } from '@/theme/theme';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable, type PressHandler } from './touchable';
+
+const VISIBILITY_MS = 4000;
+const VISIBILITY_WITH_ACTION_MS = 7000;
+
+interface ToastAction {
+  label: string;
+  onPress: PressHandler;
+}
+
+type ToastParameters = ToastConfigParams<{ action?: ToastAction }>;
+
+function ToastCard({ type, text1, props: { action } }: ToastParameters): ReactNode {
+  const { tw, colors } = useTheme();
+  const isError = type === 'error';
+  return (
+    <View
+      style={[
+        tw`mx-4 min-h-13 flex-row items-center gap-2.5 self-stretch rounded-2xl bg-tab-bar-surface px-4`,
+        { boxShadow: `0 4px 16px ${colors.shadow}` },
+      ]}
+    >
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={isError ? 'toastError' : 'toastAction'}
+      />
+      <Text variant="bodyMedium" color="onTabBar" style={tw`flex-1 py-3`}>
+        {text1}
+      </Text>
+      {action && (
+        <Touchable
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+          style={tw`-mr-2 min-h-11 justify-center px-2`}
+        >
+          <Text variant="bodyStrong" color="toastAction">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/** The library keeps a hidden toast mounted, where a screen reader could still reach its button. */
+function renderToast(parameters: ToastParameters): ReactNode {
+  return parameters.isVisible && <ToastCard {...parameters} />;
+}
+
+const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
+
+export function ToastHost(): ReactNode {
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useTabBarClearance()} />;
+}
+
+function showMessage(type: 'success' | 'error', message: string, action?: ToastAction): void {
+  const visibilityTime = action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS;
+  Toast.show({ type, text1: message, props: { action }, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+  showMessage('success', message, action);
+}
+
+export function showErrorToast(message: string, action?: ToastAction): void {
+  showMessage('error', message, action);
+}
