@@ -3,7 +3,7 @@ export interface PickedFile {
   /** Known before the content is read. */
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
-  /** Decodes UTF-8. The result may start with a byte-order mark. */
+  /** Decodes UTF-8. The result may start with a byte-order mark. iOS rejects a binary file. */
   readText(): Promise<string>;
   /** Deletes the app's cached copy of the file. Never rejects. */
   deleteCopy(): Promise<void>;
