@@ -5,8 +5,9 @@ import type { PreviewParameters } from '@dev/browser/preview-options';
 /** Thursday 14 January 2027, 10:00 in Europe/London. */
 export const FIXED_START_TIME = Date.parse('2027-01-14T10:00:00Z');
 
-const LOAD_TIMEOUT_MS = 180_000;
-const ACTION_TIMEOUT_MS = 15_000;
+/** A development server bundles the app during the first navigation. */
+const NAVIGATION_TIMEOUT_MS = 180_000;
+const ACTION_TIMEOUT_MS = 20_000;
 
 interface PageOptions {
   width?: number;
@@ -27,16 +28,16 @@ export async function createPhonePage(browser: Browser, options: PageOptions): P
     ...contextOptions,
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  page.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
+  page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+  // With no connection to a development server, a source edit cannot reload the page.
+  await page.routeWebSocket(/./, () => undefined);
   if (startTime !== undefined) await page.clock.setSystemTime(startTime);
   return page;
 }
 
 /** Resolves when the app has hidden its splash screen. */
 export async function waitForApp(page: Page): Promise<void> {
-  await page.waitForFunction('window.services?.system.isSplashScreenVisible === false', null, {
-    timeout: LOAD_TIMEOUT_MS,
-  });
+  await page.waitForFunction('window.services?.system.isSplashScreenVisible === false');
 }
 
 export async function loadPreview(

@@ -65,8 +65,8 @@ function drawNoteEvents(random: Random, status: LeadStatus, count: number): Hist
   return Array.from({ length: count }, () => createNoteEvent(createNoteBody(random, status)));
 }
 
-function createReminderActivity(kind: 'set' | 'done', type: Reminder['type']): ActivityFields {
-  return { kind: `reminder_${kind}`, detail: `${REMINDER_TYPE_NAMES[type]} reminder ${kind}` };
+function createReminderSetActivity(type: Reminder['type']): ActivityFields {
+  return { kind: 'reminder_set', detail: `${REMINDER_TYPE_NAMES[type]} reminder set` };
 }
 
 /** A reminder that is set and completed, the contact that it led to, and the status change. */
@@ -80,9 +80,9 @@ function drawTransitionEvents(
   const detail = `${STATUS_NAMES[fromStatus]} → ${STATUS_NAMES[toStatus]}`;
   return [
     ...(random.drawBoolean(0.3) ? [{ activity: random.drawItem(UNANSWERED_CONTACTS) }] : []),
-    { activity: createReminderActivity('set', type) },
+    { activity: createReminderSetActivity(type) },
     {
-      activity: createReminderActivity('done', type),
+      activity: { kind: 'reminder_done', detail: `${REMINDER_TYPE_NAMES[type]} done` },
       reminder: { type, message, repeat: 'none', done: true },
     },
     { activity: random.drawItem(ANSWERED_CONTACTS), noteBody: createNoteBody(random, toStatus) },
@@ -103,7 +103,7 @@ function drawEvents(random: Random, plan: LeadPlan): HistoryEvent[] {
   }
   if (plan.lastNoteBody) events.push(createNoteEvent(plan.lastNoteBody));
   if (plan.openReminder) {
-    const activity = createReminderActivity('set', plan.openReminder.type);
+    const activity = createReminderSetActivity(plan.openReminder.type);
     events.push({ activity, reminder: { ...plan.openReminder, done: false } });
   }
   return events;
