@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import { BackHandler, Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
 /** The shape of a `forwardRef` component, which Text and TextInput have in react-native-web. */
 interface ForwardRefComponent {
@@ -34,10 +34,27 @@ function applyPhoneDimensions(fontScale: number): void {
   Dimensions.addEventListener('change', () => Dimensions.get('window'));
 }
 
+/** Lets the Escape key act as Android's back button: the latest listener is asked first. */
+function installBackButton(): void {
+  const listeners = new Set<() => unknown>();
+  Object.assign(BackHandler, {
+    addEventListener: (_eventName: string, listener: () => unknown) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+  });
+  const handleKeyDown = (event: KeyboardEvent): void => {
+    if (event.key === 'Escape') [...listeners].reverse().some((listener) => listener());
+  };
+  document.addEventListener('keydown', handleKeyDown, { capture: true });
+}
+
 /** Supplies the parts of React Native that react-native-web lacks. */
 export function installReactNativeShims(fontScale: number): void {
-  // BottomSheetTextInput calls this function on blur.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+  });
+  installBackButton();
   applyPhoneDimensions(fontScale);
   if (fontScale !== 1) applyFontScale(fontScale);
 }
