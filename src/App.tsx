@@ -24,6 +24,7 @@ export function App({ services }: { services: Services }): ReactNode {
   const isReady = !isLoading && (areFontsLoaded || fontError !== null);
 
   useEffect(() => store.start(), [store]);
+  useEffect(() => void services.files.deleteCachedFiles(), [services]);
   useEffect(() => {
     if (isReady) services.system.hideSplashScreen();
   }, [isReady, services]);

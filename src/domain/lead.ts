@@ -53,3 +53,8 @@ export function getDisplayName({ firstName, lastName, company }: LeadName): stri
 export function getSecondaryName({ firstName, lastName, company }: LeadName): string | undefined {
   return firstName ? company : lastName;
 }
+
+/** Returns "Mara Lindqvist · Birch Ltd". */
+export function describeLead(lead: LeadName): string {
+  return [getDisplayName(lead), getSecondaryName(lead)].filter(Boolean).join(' · ');
+}

@@ -1,3 +1,5 @@
+import { getLengthError } from './text-length';
+
 export const MAX_NOTE_LENGTH = 5000;
 
 export interface Note {
@@ -6,4 +8,9 @@ export interface Note {
   body: string;
   createdAt: string;
   updatedAt: string;
+}
+
+/** Returns the message to show if `body` cannot be stored as a note. */
+export function getNoteLengthError(body: string): string | undefined {
+  return getLengthError(body, MAX_NOTE_LENGTH);
 }

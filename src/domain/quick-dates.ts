@@ -30,4 +30,3 @@ export const QUICK_DATES = {
   nextWeek: NEXT_WEEK,
 };
 export const FOLLOW_UP_DATES = [TOMORROW, IN_THREE_DAYS, NEXT_WEEK];
-export const SNOOZE_DATES = [IN_ONE_HOUR, TOMORROW, NEXT_WEEK];

@@ -1,8 +1,51 @@
 import type { ReactNode } from 'react';
 
+import { AgendaList } from '@/components/reminder/agenda-list';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { TabHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { getAgenda, splitAgenda, type AgendaSections } from '@/domain/agenda';
+import { countRecords } from '@/domain/collection';
+import { formatInteger } from '@/domain/count-format';
+import { useAppState, useNow } from '@/hooks/use-app-state';
+import { useAppNavigation, useOpenLeads } from '@/navigation/use-app-navigation';
+
+function summarizeSections({ overdue, today }: AgendaSections): string {
+  const todayText = `${formatInteger(today.length)} today`;
+  if (overdue.length > 0) return `${formatInteger(overdue.length)} overdue · ${todayText}`;
+  return today.length > 0 ? todayText : 'Nothing due today';
+}
+
+function NoReminders(): ReactNode {
+  const navigation = useAppNavigation();
+  const openLeads = useOpenLeads();
+  const hasLeads = useAppState((state) => countRecords(state.database.leads) > 0);
+  return (
+    <EmptyState
+      icon="alarm"
+      title="No reminders"
+      message="Set a reminder or a follow-up date on a lead, and it shows up here."
+    >
+      {hasLeads ? (
+        <Button label="Choose a lead" icon="people-outline" onPress={() => openLeads({})} />
+      ) : (
+        <Button label="Add lead" icon="add" onPress={() => navigation.navigate('LeadForm')} />
+      )}
+    </EmptyState>
+  );
+}
 
 export function RemindersScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Reminders" subtitle="Leadline" />}>{null}</Screen>;
+  const agenda = useAppState((state) => getAgenda(state.database));
+  const sections = splitAgenda(agenda, useNow());
+  const hasItems = agenda.length > 0;
+  return (
+    <Screen
+      header={<TabHeader title="Reminders" subtitle={summarizeSections(sections)} />}
+      hasList={hasItems}
+    >
+      {hasItems ? <AgendaList sections={sections} /> : <NoReminders />}
+    </Screen>
+  );
 }

@@ -9,6 +9,8 @@ import type { PermissionStatus } from '@/services/permission';
 export type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'newer-version';
 
 export interface AlertStatus {
+  /** False until the first synchronization has finished. */
+  isKnown: boolean;
   permission: PermissionStatus;
   exactAlarms: ExactAlarmStatus;
   /** True if the latest synchronization could not schedule or cancel a notification. */
@@ -35,6 +37,11 @@ export function createStateStore(locale: DeviceLocale): StateStore {
     database: createDatabase({ settings: createDefaultSettings(locale.currencyCode) }),
     now: Date.now(),
     locale,
-    alertStatus: { permission: 'undetermined', exactAlarms: 'not-required', hasSyncFailed: false },
+    alertStatus: {
+      isKnown: false,
+      permission: 'undetermined',
+      exactAlarms: 'not-required',
+      hasSyncFailed: false,
+    },
   }));
 }

@@ -9,12 +9,13 @@ import { TaskQueue } from './task-queue';
 
 export type CalendarProblem = 'no-permission' | 'no-calendar' | 'error';
 
+type ProblemListener = (problem: CalendarProblem) => void;
+
 class NoWritableCalendarError extends Error {}
 
 /** Keeps the phone's calendar in step with the reminders. No method rejects. */
 export class CalendarSync {
-  /** Receives the cause when an existing event could not be updated or deleted. */
-  onProblem?: (problem: CalendarProblem) => void;
+  private readonly problemListeners = new Set<ProblemListener>();
   private readonly queue = new TaskQueue();
 
   constructor(
@@ -40,8 +41,14 @@ export class CalendarSync {
     ];
     void this.queue.run(async () => {
       const problem = await this.runSteps(steps);
-      if (problem) this.onProblem?.(problem);
+      if (problem) this.problemListeners.forEach((listener) => listener(problem));
     });
+  }
+
+  /** `listener` receives the cause when an existing event could not be updated or deleted. */
+  subscribeToProblems(listener: ProblemListener): () => void {
+    this.problemListeners.add(listener);
+    return () => void this.problemListeners.delete(listener);
   }
 
   waitUntilIdle(): Promise<void> {

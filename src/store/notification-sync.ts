@@ -33,7 +33,7 @@ export class NotificationSync {
   private isSyncQueued = false;
   private hasPrompted = false;
   /** The permissions under which the pending requests are known to be armed. */
-  private armedPermissions?: Omit<AlertStatus, 'hasSyncFailed'>;
+  private armedPermissions?: Pick<AlertStatus, 'permission' | 'exactAlarms'>;
 
   constructor(
     private readonly state: StateStore,
@@ -71,9 +71,9 @@ export class NotificationSync {
       this.isSyncQueued = false;
       try {
         await this.applySchedule();
-        this.updateAlertStatus({ hasSyncFailed: false });
+        this.updateAlertStatus({ isKnown: true, hasSyncFailed: false });
       } catch {
-        this.updateAlertStatus({ hasSyncFailed: true });
+        this.updateAlertStatus({ isKnown: true, hasSyncFailed: true });
       }
     });
   }

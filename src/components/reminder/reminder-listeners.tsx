@@ -1,3 +1,63 @@
+import { StackActions } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
+import { useEffect, useEffectEvent } from 'react';
+
+import { showErrorToast } from '@/components/ui/toast';
+import type { Occurrence } from '@/domain/agenda';
+import { findLead } from '@/domain/database';
+import { QUICK_DATES } from '@/domain/quick-dates';
+import { useAgendaActions } from '@/hooks/use-agenda-actions';
+import { useStore } from '@/hooks/use-app-state';
+import { useServices } from '@/hooks/use-services';
+import { useAppNavigation } from '@/navigation/use-app-navigation';
+import type { NotificationResponse } from '@/services/notifications';
+
+import { CALENDAR_PROBLEM_MESSAGES } from './calendar-problem';
+
+/** Reacts to notification presses and calendar failures. Mount it once navigation is ready. */
 export function ReminderListeners(): null {
+  const store = useStore();
+  const navigation = useAppNavigation();
+  const { notifications } = useServices();
+  const { complete, snooze } = useAgendaActions();
+
+  function openLead(leadId: string): void {
+    const topRoute = navigation.getState().routes.slice(-1)[0];
+    const isAlreadyOpen = topRoute?.name === 'LeadDetail' && isEqual(topRoute.params, { leadId });
+    // `navigate` would reuse an open lead screen, and carry its unsaved note to this lead.
+    if (!isAlreadyOpen) navigation.dispatch(StackActions.push('LeadDetail', { leadId }));
+  }
+
+  function snoozeOccurrence(occurrence: Occurrence): void {
+    // An alert that came a day early must not move its item to an earlier time.
+    const time = Math.max(QUICK_DATES.inOneHour.getTime(Date.now()), occurrence.dueTime);
+    void snooze(occurrence, time);
+  }
+
+  const handleResponse = useEffectEvent(({ action, occurrence }: NotificationResponse) => {
+    if (!occurrence) {
+      navigation.navigate('Tabs', { screen: 'Reminders' }, { pop: true });
+    } else if (!findLead(store.state.getState().database, occurrence.leadId)) {
+      showErrorToast('This lead has been deleted');
+    } else if (action === 'done') {
+      void complete(occurrence);
+    } else if (action === 'snooze') {
+      snoozeOccurrence(occurrence);
+    } else {
+      openLead(occurrence.leadId);
+    }
+  });
+
+  useEffect(
+    () => notifications.subscribeToResponses((response) => handleResponse(response)),
+    [notifications],
+  );
+  useEffect(
+    () =>
+      store.calendar.subscribeToProblems((problem) =>
+        showErrorToast(`Calendar event not updated. ${CALENDAR_PROBLEM_MESSAGES[problem]}`),
+      ),
+    [store],
+  );
   return null;
 }

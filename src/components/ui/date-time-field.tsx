@@ -32,7 +32,7 @@ function DateTimeBox({
   const uses24HourClock = useAppState((state) => state.locale.uses24HourClock);
   const isDate = mode === 'date';
   const text = isDate ? formatter.formatDate(value, now) : formatter.formatTime(value);
-  const minWidth = (isDate ? 150 : 124) * useWindowDimensions().fontScale;
+  const minWidth = (isDate ? 186 : 146) * useWindowDimensions().fontScale;
   return (
     <View style={[boxStyle, tw`shrink grow`, { flexBasis: minWidth }]}>
       <Icon name={isDate ? 'calendar-outline' : 'time-outline'} color="primary" />

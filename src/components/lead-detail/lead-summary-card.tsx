@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useStartContact } from '@/components/contact/use-start-contact';
+import { LeadAvatar } from '@/components/lead/lead-avatar';
+import { StatusPill } from '@/components/lead/status-pill';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import type { IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { CHANNEL_NAMES } from '@/domain/contact';
+import { getContactUrl, type LinkChannel } from '@/domain/contact-links';
+import { getLabelName } from '@/domain/label';
+import { getDisplayName, getSecondaryName, PRIORITY_NAMES, type Lead } from '@/domain/lead';
+import { useDatabase } from '@/hooks/use-app-state';
+import { useMoneyFormatter } from '@/hooks/use-formatters';
+import { useTheme } from '@/theme/theme';
+
+const CONTACT_BUTTONS: { channel: LinkChannel; icon: IconName }[] = [
+  { channel: 'call', icon: 'call' },
+  { channel: 'sms', icon: 'chatbubble' },
+  { channel: 'email', icon: 'mail' },
+];
+
+function DetailLine({ parts }: { parts: (string | undefined)[] }): ReactNode {
+  const text = parts.filter(Boolean).join(' · ');
+  if (!text) return null;
+  return (
+    <Text selectable variant="secondary" color="textSecondary">
+      {text}
+    </Text>
+  );
+}
+
+export function LeadSummaryCard({ lead }: { lead: Lead }): ReactNode {
+  const { tw } = useTheme();
+  const { sources, categories } = useDatabase();
+  const formatMoney = useMoneyFormatter();
+  const startContact = useStartContact();
+  const name = getDisplayName(lead);
+  const value = lead.estimatedValue === undefined ? undefined : formatMoney(lead.estimatedValue);
+
+  return (
+    <Card style={tw`gap-3`}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <LeadAvatar name={name} size={52} />
+        <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5`}>
+          <View style={tw`max-w-full`}>
+            <Text selectable role="heading" variant="heading">
+              {name}
+            </Text>
+            <DetailLine parts={[getSecondaryName(lead), value]} />
+          </View>
+          <StatusPill status={lead.status} />
+        </View>
+      </View>
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        {CONTACT_BUTTONS.map(({ channel, icon }) => (
+          <Button
+            key={channel}
+            isCompact
+            variant={channel === 'call' && lead.phone ? 'primary' : 'tonal'}
+            icon={icon}
+            label={CHANNEL_NAMES[channel]}
+            isDisabled={!getContactUrl(lead, channel)}
+            onPress={() => startContact(lead, channel)}
+            style={tw`grow px-2`}
+          />
+        ))}
+      </View>
+      <View style={tw`gap-0.5`}>
+        <DetailLine
+          parts={lead.phone || lead.email ? [lead.phone, lead.email] : ['No phone or email yet']}
+        />
+        <DetailLine
+          parts={[
+            `${PRIORITY_NAMES[lead.priority]} priority`,
+            getLabelName(sources, lead.sourceId),
+            getLabelName(categories, lead.categoryId),
+          ]}
+        />
+      </View>
+    </Card>
+  );
+}

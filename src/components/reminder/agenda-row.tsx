@@ -1,0 +1,132 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useStartContact } from '@/components/contact/use-start-contact';
+import { Icon, IconTile } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { useOpenOverlay } from '@/components/ui/overlay';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { getItemType, type AgendaItem } from '@/domain/agenda';
+import { getItemSummary } from '@/domain/agenda-text';
+import { getDisplayName } from '@/domain/lead';
+import { REMINDER_TYPE_NAMES } from '@/domain/reminder';
+import { useAgendaActions } from '@/hooks/use-agenda-actions';
+import { useNow } from '@/hooks/use-app-state';
+import { useDateFormatter } from '@/hooks/use-formatters';
+import { useAppNavigation } from '@/navigation/use-app-navigation';
+import { useIsTextLarge } from '@/theme/layout';
+import { useTheme } from '@/theme/theme';
+
+import { REMINDER_ICONS } from './reminder-icons';
+import { ReminderSheet } from './reminder-sheet';
+import { SnoozeSheet } from './snooze-sheet';
+
+const SWIPE_ACTIONS = [
+  { name: 'done', label: 'Mark done' },
+  { name: 'delete', label: 'Delete' },
+];
+
+/** A solid call button if the item can be done by phone; otherwise the icon of its type. */
+function LeadingControl({ item, isOverdue }: { item: AgendaItem; isOverdue: boolean }): ReactNode {
+  const { tw } = useTheme();
+  const startContact = useStartContact();
+  const type = getItemType(item);
+  const tone = isOverdue ? 'error' : 'primary';
+  const style = tw`h-11 w-11 items-center justify-center`;
+  if (type === 'meeting' || !item.lead.phone) {
+    return (
+      <View style={style}>
+        <IconTile name={REMINDER_ICONS[type]} tone={tone} size={40} shape="circle" />
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      label={`Call ${getDisplayName(item.lead)}`}
+      onPress={() => startContact(item.lead, 'call', item)}
+      style={style}
+    >
+      <View style={tw`h-10 w-10 items-center justify-center rounded-full bg-${tone}`}>
+        <Icon name="call" size={19} color={isOverdue ? 'onError' : 'onPrimary'} />
+      </View>
+    </Touchable>
+  );
+}
+
+interface AgendaRowProps {
+  item: AgendaItem;
+  /** On the lead's own screen the row is titled by its type, and a press edits it. */
+  isOnLeadScreen?: boolean;
+}
+
+export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
+  const { tw } = useTheme();
+  const navigation = useAppNavigation();
+  const openOverlay = useOpenOverlay();
+  const { complete, remove } = useAgendaActions();
+  const formatter = useDateFormatter();
+  const now = useNow();
+  const isTextLarge = useIsTextLarge();
+
+  const typeName = REMINDER_TYPE_NAMES[getItemType(item)];
+  const title = isOnLeadScreen ? typeName : getDisplayName(item.lead);
+  const summary = getItemSummary(item);
+  const summaryText = summary === title ? '' : ` · ${summary}`;
+  const isOverdue = item.dueTime < now;
+  const dueText =
+    isSameDay(item.dueTime, now) && !isOnLeadScreen
+      ? formatter.formatTime(item.dueTime)
+      : formatter.formatDayAndTime(item.dueTime, now);
+
+  function openItem(): void {
+    if (isOnLeadScreen) openOverlay(<ReminderSheet lead={item.lead} item={item} />);
+    else navigation.navigate('LeadDetail', { leadId: item.leadId });
+  }
+
+  return (
+    <View style={tw`flex-row items-center gap-2.5 bg-surface pl-3.5 pr-1`}>
+      <LeadingControl item={item} isOverdue={isOverdue} />
+      <Touchable
+        label={`${title}, ${isOverdue ? 'overdue, ' : ''}${dueText}${summaryText}`}
+        onPress={openItem}
+        accessibilityActions={SWIPE_ACTIONS}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+          if (actionName === 'done') void complete(item);
+          if (actionName === 'delete') void remove(item);
+        }}
+        style={tw`min-h-16 flex-1 justify-center gap-0.5 py-2.5`}
+      >
+        <Text variant="rowTitle" numberOfLines={isTextLarge ? 2 : 1}>
+          {title}
+        </Text>
+        <Text variant="secondary" color="textSecondary" numberOfLines={isTextLarge ? 4 : 2}>
+          {isOverdue && <Icon name="alert-circle" size={13} color="error" />}
+          <Text variant="label" color={isOverdue ? 'error' : 'primary'}>
+            {isOverdue ? ` ${dueText}` : dueText}
+          </Text>
+          {summaryText}
+        </Text>
+      </Touchable>
+      <View style={tw.style('-ml-2.5', !isTextLarge && 'flex-row')}>
+        <IconButton
+          variant="plain"
+          icon="time-outline"
+          size={24}
+          color="textSecondary"
+          label={`Snooze ${title}`}
+          onPress={() => openOverlay(<SnoozeSheet item={item} />)}
+        />
+        <IconButton
+          variant="plain"
+          icon="checkmark-circle-outline"
+          size={24}
+          color="textSecondary"
+          label={`Mark ${title} done`}
+          onPress={() => complete(item)}
+        />
+      </View>
+    </View>
+  );
+}
