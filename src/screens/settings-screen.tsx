@@ -1,8 +1,25 @@
 import type { ReactNode } from 'react';
 
+import { AppSection } from '@/components/settings/app-section';
+import { DataSection } from '@/components/settings/data-section';
+import { LeadsSection } from '@/components/settings/leads-section';
+import { PermissionsSection } from '@/components/settings/permissions-section';
+import { PrivacyCard } from '@/components/settings/privacy-card';
+import { RemindersSection } from '@/components/settings/reminders-section';
+import { useCalendarAccess } from '@/components/settings/use-calendar-access';
 import { TabHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 
 export function SettingsScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Settings" subtitle="Leadline" />}>{null}</Screen>;
+  const calendarAccess = useCalendarAccess();
+  return (
+    <Screen header={<TabHeader title="Settings" subtitle="Leadline" />}>
+      <PrivacyCard />
+      <DataSection />
+      <LeadsSection />
+      <RemindersSection calendarAccess={calendarAccess} />
+      <PermissionsSection calendarAccess={calendarAccess} />
+      <AppSection />
+    </Screen>
+  );
 }

@@ -74,5 +74,9 @@ export async function readBackupFile(
       `The file is larger than ${MAX_BACKUP_MEGABYTE_COUNT} MB, the most that Leadline can restore.`,
     );
   }
-  return parseBackup(await file.readText(), onProgress);
+  // iOS rejects a file that is not text, such as a photo.
+  const text = await file.readText().catch(() => {
+    throw new BackupError(`The file can’t be read as text. ${HOW_TO_CHOOSE}`);
+  });
+  return parseBackup(text, onProgress);
 }

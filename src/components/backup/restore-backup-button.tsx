@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+
+import { useRestore } from './use-restore';
+
+export function RestoreBackupButton(): ReactNode {
+  const { restoreBackup } = useRestore();
+  return <Button variant="text" label="Restore backup" onPress={restoreBackup} />;
+}

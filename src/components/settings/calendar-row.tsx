@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+
+import { useChoiceSheet } from '@/components/ui/choice-sheet';
+import { ListRow } from '@/components/ui/list-row';
+import { useDialogs } from '@/components/ui/use-dialogs';
+import { updateSettings } from '@/domain/operations/settings-operations';
+import { useAlertActions } from '@/hooks/use-alert-actions';
+import { useAppState } from '@/hooks/use-app-state';
+import { useCommit } from '@/hooks/use-commit';
+import { chooseCalendar } from '@/store/calendar-events';
+
+import type { CalendarAccess } from './use-calendar-access';
+
+export function CalendarRow({ access }: { access: CalendarAccess }): ReactNode {
+  const chosenId = useAppState((state) => state.database.settings.calendarId);
+  const commit = useCommit();
+  const openChoiceSheet = useChoiceSheet();
+  const { openSystemSettings } = useAlertActions();
+  const { confirm, inform } = useDialogs();
+
+  async function offerSystemSettings(): Promise<void> {
+    const shouldOpen = await confirm({
+      title: 'Calendar access is off',
+      message: 'Allow full calendar access for Leadline to put reminders in your calendar.',
+      confirmLabel: 'Open system settings',
+    });
+    if (shouldOpen) await openSystemSettings();
+  }
+
+  async function openPicker(): Promise<void> {
+    const { permission, calendars } = await access.requestAccess();
+    if (permission && permission !== 'granted') return offerSystemSettings();
+    if (!calendars) return inform('Couldn’t read your calendars', 'Try again in a moment.');
+    if (calendars.length === 0) {
+      return inform(
+        'No calendar to add to',
+        'This phone has no calendar that Leadline can write to. Add one in your calendar app.',
+      );
+    }
+    openChoiceSheet({
+      title: 'Calendar',
+      subtitle: 'New events go here. A calendar with an account syncs them off this phone.',
+      options: calendars.map(({ id, title, accountName }) => ({
+        value: id,
+        label: title,
+        description: accountName,
+      })),
+      value: chooseCalendar(calendars, chosenId)?.id,
+      onChoose: (calendarId) => commit(updateSettings({ calendarId })),
+    });
+  }
+
+  const title = chooseCalendar(access.calendars ?? [], chosenId)?.title;
+  return (
+    <ListRow
+      icon="calendar-outline"
+      title="Calendar"
+      value={title ?? 'Not set up'}
+      onPress={openPicker}
+    />
+  );
+}
