@@ -92,3 +92,11 @@ export function normalizeFilter(
     categoryIds: keepExistingIds(filter.categoryIds ?? [], categories),
   };
 }
+
+export function isFilterActive(filter: LeadFilter): boolean {
+  const { statuses, priorities, sourceIds, categoryIds, attention, createdSince } = filter;
+  const hasSelection = [statuses, priorities, sourceIds, categoryIds].some(
+    (list) => list.length > 0,
+  );
+  return hasSelection || attention !== undefined || createdSince !== undefined;
+}

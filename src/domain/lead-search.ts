@@ -33,14 +33,10 @@ const indexPartition = memoizeByReference(
   },
 );
 
-/** Builds the missing parts of the index in time slices, ahead of a search. */
-export async function prepareSearchIndex({ leads, notes }: SearchSource): Promise<void> {
-  await mapInTimeSlices(leads, (partition, index) =>
-    indexPartition(partition, getPartition(notes, index)),
-  );
-}
-
-/** Returns the ids of the leads whose name, company, email, phone or notes match `query`. */
+/**
+ * Returns the ids of the leads whose name, company, email, phone or notes match `query`. It runs
+ * in time slices, because the first search also builds the index.
+ */
 export async function searchLeads(
   { leads, notes }: SearchSource,
   query: string,

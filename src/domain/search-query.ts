@@ -1,7 +1,7 @@
 import { getPhoneSuffix, isSamePhone, splitPhone, type PhoneParts } from './phone';
 import { cleanPhone, cleanText, foldText } from './text';
 
-export const MAX_QUERY_LENGTH = 200;
+const MAX_QUERY_LENGTH = 200;
 
 /** The searchable content of one lead. */
 export interface SearchEntry {
@@ -20,7 +20,8 @@ function isPhoneFragment(word: string): boolean {
 /** Splits `query` into terms: single words, and runs of words that may form one phone number. */
 function splitTerms(query: string): string[][] {
   const terms: string[][] = [];
-  for (const word of foldText(cleanText(query)).match(/\S+/g) ?? []) {
+  const words = foldText(cleanText(query.slice(0, MAX_QUERY_LENGTH))).match(/\S+/g) ?? [];
+  for (const word of words) {
     const lastTerm = terms.at(-1);
     if (lastTerm?.every(isPhoneFragment) && isPhoneFragment(word)) lastTerm.push(word);
     else terms.push([word]);

@@ -1,8 +1,107 @@
-import type { ReactNode } from 'react';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { AddLeadButton } from '@/components/lead-list/add-lead-button';
+import { FilterBar } from '@/components/lead-list/filter-bar';
+import { LeadList } from '@/components/lead-list/lead-list';
+import { SORT_DETAILS, SortButton } from '@/components/lead-list/sort-button';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { TabHeader } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { countRecords } from '@/domain/collection';
+import { formatCount, formatInteger } from '@/domain/count-format';
+import type { LeadSort } from '@/domain/lead-sort';
+import { useAppState } from '@/hooks/use-app-state';
+import { useLeadList } from '@/hooks/use-lead-list';
+import type { TabParameters } from '@/navigation/routes';
+import { useAppNavigation } from '@/navigation/use-app-navigation';
+import { useTheme } from '@/theme/theme';
+
+function formatSummary(shownCount: number, totalCount: number, sort: LeadSort): string {
+  const total = formatCount(totalCount, 'lead');
+  const count = shownCount === totalCount ? total : `${formatInteger(shownCount)} of ${total}`;
+  return `${count} · by ${SORT_DETAILS[sort].label.toLowerCase()}`;
+}
+
+function NoLeadsScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Screen header={<TabHeader title="Leads" subtitle="Everyone you’re selling to" />}>
+      <EmptyState
+        icon="people"
+        title="No leads yet"
+        message="Add the first person you want to follow up with, or bring in a list you already have."
+      >
+        <Button label="Add lead" icon="add" onPress={() => navigation.navigate('LeadForm')} />
+        <Button
+          label="Import leads"
+          variant="tonal"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function NoMatches({ onClear }: { onClear: () => void }): ReactNode {
+  return (
+    <EmptyState icon="search" title="No matches" message="Try another spelling or fewer filters.">
+      <Button label="Clear filters" variant="tonal" onPress={onClear} />
+    </EmptyState>
+  );
+}
+
+function LeadListScreen({ totalCount }: { totalCount: number }): ReactNode {
+  const { tw } = useTheme();
+  const { params } = useRoute<RouteProp<TabParameters, 'Leads'>>();
+  const [sort, setSort] = useState<LeadSort>('follow-up');
+  const [isGrouped, setIsGrouped] = useState(false);
+  const { leads, filter, searchText, appliedQuery, setSearchText, updateFilter, replaceFilter } =
+    useLeadList(sort, params?.filter);
+  const clearFilter = (): void => replaceFilter({});
+  const isAwaitingSearch = searchText !== '' && appliedQuery === undefined;
+
+  const header = (
+    <TabHeader
+      title="Leads"
+      subtitle={isAwaitingSearch ? 'Searching…' : formatSummary(leads.length, totalCount, sort)}
+    >
+      <IconButton
+        icon="layers-outline"
+        label="Group by category"
+        isSelected={isGrouped}
+        onPress={() => setIsGrouped(!isGrouped)}
+      />
+      <SortButton sort={sort} onChange={setSort} />
+    </TabHeader>
+  );
+  return (
+    <Screen header={header} hasList>
+      <View style={tw`px-4 pb-2`}>
+        <SearchField
+          label="Search leads"
+          placeholder="Search name, phone, notes…"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <LeadList
+        leads={leads}
+        isGrouped={isGrouped}
+        scrollResetKey={JSON.stringify([filter, appliedQuery, sort, isGrouped])}
+        header={<FilterBar filter={filter} onChange={updateFilter} onClear={clearFilter} />}
+        emptyState={<NoMatches onClear={clearFilter} />}
+      />
+      <AddLeadButton />
+    </Screen>
+  );
+}
 
 export function LeadsScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Leads" subtitle="Leadline" />}>{null}</Screen>;
+  const totalCount = useAppState((state) => countRecords(state.database.leads));
+  return totalCount === 0 ? <NoLeadsScreen /> : <LeadListScreen totalCount={totalCount} />;
 }

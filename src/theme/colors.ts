@@ -30,6 +30,7 @@ const LIGHT_COLORS = {
   toastAction: '#9FE0C8',
   toastError: '#FCA5A5',
   badge: '#DC2626',
+  mediumPriority: '#D98206',
   error: '#B91C1C',
   onError: '#FFFFFF',
   errorContainer: '#FEE9E9',

@@ -1,0 +1,120 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { createOptions, type Option } from '@/components/ui/option';
+import type { Label } from '@/domain/label';
+import { sortLabels } from '@/domain/label-sort';
+import { LEAD_STATUSES, PRIORITIES, PRIORITY_NAMES, STATUS_NAMES } from '@/domain/lead';
+import {
+  isFilterActive,
+  RECENT_CONTACT_DAY_COUNT,
+  type Attention,
+  type LeadFilter,
+} from '@/domain/lead-filter';
+import { useAppState, useNow } from '@/hooks/use-app-state';
+import { useDateFormatter } from '@/hooks/use-formatters';
+import { useTheme } from '@/theme/theme';
+
+import { FilterChip } from './filter-chip';
+
+const STATUS_OPTIONS = createOptions(LEAD_STATUSES, STATUS_NAMES);
+const PRIORITY_OPTIONS = createOptions(PRIORITIES, PRIORITY_NAMES).reverse();
+
+const ATTENTION_NAMES: Record<Attention, string> = {
+  'no-follow-up': 'No follow-up',
+  'no-recent-contact': `No contact for ${RECENT_CONTACT_DAY_COUNT} days`,
+};
+
+interface FilterBarProps {
+  filter: LeadFilter;
+  onChange: (changes: Partial<LeadFilter>) => void;
+  onClear: () => void;
+}
+
+function createLabelOptions(labels: readonly Label[], noneLabel: string): Option<string | null>[] {
+  const options = sortLabels(labels).map(({ id, name }) => ({ value: id, label: name }));
+  return [...options, { value: null, label: noneLabel }];
+}
+
+function RemovableChip({ label, onRemove }: { label: string; onRemove: () => void }): ReactNode {
+  return (
+    <Chip
+      label={label}
+      accessibilityLabel={`Remove filter: ${label}`}
+      isSelected
+      trailingIcon="close"
+      onPress={onRemove}
+    />
+  );
+}
+
+/** The filter fields that only other screens set, and the chip that clears everything. */
+function ActiveFilterRow({ filter, onChange, onClear }: FilterBarProps): ReactNode {
+  const { formatDate } = useDateFormatter();
+  const now = useNow();
+  return (
+    <ChipRow>
+      {filter.attention && (
+        <RemovableChip
+          label={ATTENTION_NAMES[filter.attention]}
+          onRemove={() => onChange({ attention: undefined })}
+        />
+      )}
+      {filter.createdSince !== undefined && (
+        <RemovableChip
+          label={`Added since ${formatDate(filter.createdSince, now)}`}
+          onRemove={() => onChange({ createdSince: undefined })}
+        />
+      )}
+      <Chip label="Clear all" onPress={onClear} />
+    </ChipRow>
+  );
+}
+
+export function FilterBar(props: FilterBarProps): ReactNode {
+  const { filter, onChange } = props;
+  const { tw } = useTheme();
+  const sources = useAppState((state) => state.database.sources);
+  const categories = useAppState((state) => state.database.categories);
+  return (
+    <View style={tw`pb-2`}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`gap-1.5 px-4`}
+      >
+        <FilterChip
+          title="Status"
+          options={STATUS_OPTIONS}
+          values={filter.statuses}
+          onChange={(statuses) => onChange({ statuses })}
+        />
+        <FilterChip
+          title="Priority"
+          options={PRIORITY_OPTIONS}
+          values={filter.priorities}
+          onChange={(priorities) => onChange({ priorities })}
+        />
+        <FilterChip
+          title="Source"
+          options={createLabelOptions(sources, 'No source')}
+          values={filter.sourceIds}
+          onChange={(sourceIds) => onChange({ sourceIds })}
+        />
+        <FilterChip
+          title="Category"
+          options={createLabelOptions(categories, 'No category')}
+          values={filter.categoryIds}
+          onChange={(categoryIds) => onChange({ categoryIds })}
+        />
+      </ScrollView>
+      {isFilterActive(filter) && (
+        <View style={tw`px-4 py-1`}>
+          <ActiveFilterRow {...props} />
+        </View>
+      )}
+    </View>
+  );
+}
