@@ -84,7 +84,8 @@ function createAmountSchema(separator: DecimalSeparator): z.ZodType<number | und
 }
 
 const nameSchema = createTextSchema(MAX_NAME_LENGTH);
-const labelNameSchema = createTextSchema(MAX_LABEL_NAME_LENGTH).transform(convertEmptyToUndefined);
+export const labelNameSchema =
+  createTextSchema(MAX_LABEL_NAME_LENGTH).transform(convertEmptyToUndefined);
 
 const phoneSchema = z
   .string()

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { DateTimeBoxes, QuickDateChips } from '@/components/ui/date-time-field';
+import { Field } from '@/components/ui/field';
+import { SectionHeader } from '@/components/ui/section-header';
+import type { LeadFormValues } from '@/domain/lead-form';
+import { FOLLOW_UP_DATES, QUICK_DATES } from '@/domain/quick-dates';
+
+export function FollowUpField(): ReactNode {
+  const { field } = useController<LeadFormValues, 'nextFollowUpAt'>({ name: 'nextFollowUpAt' });
+  // The store's `now` advances only when an item falls due, which is too coarse for the warning.
+  const [lastChangeTime, setLastChangeTime] = useState(() => Date.now());
+  const dueTime = field.value ? Date.parse(field.value) : undefined;
+  const isInPast = dueTime !== undefined && dueTime < lastChangeTime;
+
+  function setDueTime(time: number): void {
+    setLastChangeTime(Date.now());
+    field.onChange(new Date(time).toISOString());
+  }
+
+  return (
+    <>
+      <SectionHeader title="Next follow-up" />
+      <ChipRow>
+        <QuickDateChips quickDates={FOLLOW_UP_DATES} value={dueTime} onChange={setDueTime} />
+        {dueTime === undefined ? (
+          <Chip
+            label="Pick a date"
+            onPress={() => setDueTime(QUICK_DATES.inOneHour.getTime(Date.now()))}
+          />
+        ) : (
+          <Chip
+            label="Clear"
+            accessibilityLabel="Clear follow-up"
+            trailingIcon="close"
+            onPress={() => field.onChange('')}
+          />
+        )}
+      </ChipRow>
+      {dueTime !== undefined && (
+        <Field
+          label="Next follow-up"
+          isLabelHidden
+          warning={isInPast ? 'This time is in the past, so it will show as overdue' : undefined}
+        >
+          <DateTimeBoxes value={dueTime} onChange={setDueTime} />
+        </Field>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { OptionList } from '@/components/lead/option-list';
+import { Button } from '@/components/ui/button';
+import { useOpenOverlay, useOverlay } from '@/components/ui/overlay';
+import { SelectButton } from '@/components/ui/select-field';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { findLabelByName, type LabelCollectionName } from '@/domain/label';
+import { sortLabels } from '@/domain/label-sort';
+import { labelNameSchema, type LeadFormValues } from '@/domain/lead-form';
+import { useAppState } from '@/hooks/use-app-state';
+
+interface LabelDescription {
+  label: string;
+  collectionName: LabelCollectionName;
+  /** A sample name for the placeholder. */
+  example: string;
+}
+
+interface LabelSheetProps extends LabelDescription {
+  /** Empty for none. */
+  value: string;
+  onChange: (name: string) => void;
+}
+
+/** Returns a name only. The label itself is created when the lead is saved. */
+function LabelSheet({
+  label,
+  collectionName,
+  example,
+  value,
+  onChange,
+}: LabelSheetProps): ReactNode {
+  const { close } = useOverlay();
+  const labels = useAppState((state) => state.database[collectionName]);
+  const [text, setText] = useState('');
+  const { data: typedName, error } = labelNameSchema.safeParse(text);
+  const existingLabel = typedName ? findLabelByName(labels, typedName) : undefined;
+
+  const storedNames = sortLabels(labels).map(({ name }) => name);
+  const names = value && !storedNames.includes(value) ? [value, ...storedNames] : storedNames;
+  const options = names.map((name) => ({ value: name, label: name }));
+  const isNoneOffered = text === '' && options.length > 0;
+
+  function chooseName(name: string): void {
+    onChange(name);
+    close();
+  }
+
+  return (
+    <Sheet title={label} hasUnsavedText={text !== ''}>
+      <TextField
+        label={options.length > 0 ? 'Pick one, or type a new name' : 'Type a new name'}
+        aria-label={`${label} name`}
+        placeholder={`For example, ${example}`}
+        value={text}
+        error={error?.issues[0]?.message}
+        onChangeText={setText}
+        onSubmitEditing={() => typedName && chooseName(existingLabel?.name ?? typedName)}
+        autoCapitalize="sentences"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      {typedName && !existingLabel ? (
+        <Button
+          label={`Add “${typedName}”`}
+          icon="add"
+          variant="tonal"
+          onPress={() => chooseName(typedName)}
+        />
+      ) : null}
+      <OptionList
+        role="radio"
+        options={isNoneOffered ? [{ value: '', label: 'None' }, ...options] : options}
+        checkedValues={[value]}
+        query={text}
+        onPress={chooseName}
+      />
+    </Sheet>
+  );
+}
+
+interface LabelFieldProps extends LabelDescription {
+  name: 'sourceName' | 'categoryName';
+}
+
+/** A source or a category: picked from the existing ones, or typed. */
+export function LabelField({ name, ...description }: LabelFieldProps): ReactNode {
+  const openOverlay = useOpenOverlay();
+  const { field, fieldState } = useController<LeadFormValues, typeof name>({ name });
+  return (
+    <SelectButton
+      label={description.label}
+      valueText={field.value || undefined}
+      error={fieldState.error?.message}
+      onPress={() =>
+        openOverlay(<LabelSheet {...description} value={field.value} onChange={field.onChange} />)
+      }
+    />
+  );
+}
