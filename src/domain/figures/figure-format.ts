@@ -1,4 +1,6 @@
-import { formatCount } from '@/domain/count-format';
+import { formatCount, formatInteger } from '@/domain/count-format';
+
+import type { LeadSummary } from './lead-summary';
 
 /** Replaces a figure that has too little data. */
 export const MISSING_FIGURE = '–';
@@ -16,4 +18,9 @@ export function formatRate(rate: number | null): string {
 export function formatDayCount(dayCount: number | null): string {
   if (dayCount === null) return MISSING_FIGURE;
   return dayCount < 1 ? '<1 day' : formatCount(Math.round(dayCount), 'day');
+}
+
+/** Returns "32 of 128 leads". */
+export function formatConvertedShare({ statusCounts, leadCount }: LeadSummary): string {
+  return `${formatInteger(statusCounts.converted)} of ${formatCount(leadCount, 'lead')}`;
 }
