@@ -4,14 +4,6 @@ import { App } from '@/App';
 import { parsePreviewOptions } from '@dev/browser/preview-options';
 import { createPreviewServices } from '@dev/browser/preview-services';
 import { installReactNativeShims } from '@dev/browser/react-native-shims';
-import type { FakeServices } from '@dev/fakes/fake-services';
-
-declare global {
-  interface Window {
-    /** Lets the browser console, scenes and tests inspect the fakes and make them fail. */
-    services: FakeServices;
-  }
-}
 
 /** A reload must keep the changes that were made after the reset. */
 function removeResetParameter(): void {

@@ -3,12 +3,14 @@ import path from 'node:path';
 
 import { chromium, type Browser } from 'playwright-core';
 
+import { ENVIRONMENT } from './environment';
+
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromiumPath(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories = (ENVIRONMENT.PATH ?? '').split(path.delimiter);
   const executablePath =
-    process.env.CHROMIUM_PATH ??
+    ENVIRONMENT.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap((name) => directories.map((entry) => path.join(entry, name))).find(
       (candidatePath) => existsSync(candidatePath),
     );

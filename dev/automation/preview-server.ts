@@ -7,6 +7,8 @@ import path from 'node:path';
 
 import { PREVIEW_PROJECT_DIRECTORY, spawnExpo } from '@dev/scripts/expo-cli';
 
+import { ENVIRONMENT } from './environment';
+
 const CONTENT_TYPES: Partial<Record<string, string>> = {
   '.html': 'text/html; charset=utf-8',
   '.js': 'text/javascript; charset=utf-8',
@@ -41,7 +43,7 @@ function createStaticServer(rootDirectory: string): Server {
 
 /** Serves a production export of the preview on loopback, unless PREVIEW_URL names a server. */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  const { PREVIEW_URL } = process.env;
+  const { PREVIEW_URL } = ENVIRONMENT;
   if (PREVIEW_URL) return { url: PREVIEW_URL, stop: async () => undefined };
 
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'leadline-preview-'));
