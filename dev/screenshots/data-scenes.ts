@@ -66,6 +66,13 @@ export const DATA_SCENES: Scene[] = [
   },
   createSettingsScene('backup-destination', 'Create backup'),
   {
+    name: 'backup-progress',
+    prepare: async (page) => {
+      await page.evaluate('window.services.files.saveFile = () => new Promise(() => {})');
+      await pressInSettings(page, 'Create backup', /^Save to a folder/);
+    },
+  },
+  {
     name: 'backup-suggestion',
     prepare: async (page) => {
       await pressInSettings(page, /^Sources/, /^Delete /, 'Delete', 'Back');

@@ -8,6 +8,7 @@ import type { Database } from '@/domain/database';
 import { indexLabelNames } from '@/domain/label-names';
 import type { Lead } from '@/domain/lead';
 import type { Note } from '@/domain/note';
+import { getStageListener } from '@/domain/progress';
 import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
 
 import { escapeCell, escapePhoneCell } from './csv-cell';
@@ -32,19 +33,27 @@ export const NOTE_SEPARATOR = ' | ';
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_BREAK = '\r\n';
 const BATCH_ROW_COUNT = 100;
+const NOTES_PROGRESS_SHARE = 0.3;
 
 type CsvRow = Record<(typeof CSV_COLUMNS)[number], string | number | undefined>;
 type CsvSource = Omit<Database, 'activities' | 'settings'>;
 
-async function groupNotesByLeadId(notes: Database['notes']): Promise<Map<string, Note[]>> {
+async function groupNotesByLeadId(
+  notes: Database['notes'],
+  onProgress: ProgressListener,
+): Promise<Map<string, Note[]>> {
   const notesByLeadId = new Map<string, Note[]>();
-  await mapInTimeSlices(notes, (partition) => {
-    for (const note of sortBy(partition, (record) => record.createdAt)) {
-      const leadNotes = notesByLeadId.get(note.leadId);
-      if (leadNotes) leadNotes.push(note);
-      else notesByLeadId.set(note.leadId, [note]);
-    }
-  });
+  await mapInTimeSlices(
+    notes,
+    (partition) => {
+      for (const note of sortBy(partition, (record) => record.createdAt)) {
+        const leadNotes = notesByLeadId.get(note.leadId);
+        if (leadNotes) leadNotes.push(note);
+        else notesByLeadId.set(note.leadId, [note]);
+      }
+    },
+    onProgress,
+  );
   return notesByLeadId;
 }
 
@@ -53,7 +62,10 @@ export async function serializeCsv(
   database: CsvSource,
   onProgress?: ProgressListener,
 ): Promise<string> {
-  const notesByLeadId = await groupNotesByLeadId(database.notes);
+  const notesByLeadId = await groupNotesByLeadId(
+    database.notes,
+    getStageListener(onProgress, 0, NOTES_PROGRESS_SHARE),
+  );
   const nextItems = getNextItemsByLeadId(getAgenda(database));
   const sourceNames = indexLabelNames(database.sources);
   const categoryNames = indexLabelNames(database.categories);
@@ -83,7 +95,7 @@ export async function serializeCsv(
   const batches = await mapInTimeSlices(
     chunk(leads, BATCH_ROW_COUNT),
     (batch) => Papa.unparse(batch.map(createRow), options),
-    onProgress,
+    getStageListener(onProgress, NOTES_PROGRESS_SHARE, 1),
   );
   return [BYTE_ORDER_MARK + CSV_COLUMNS.join(','), ...batches].join(LINE_BREAK);
 }

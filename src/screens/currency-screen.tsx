@@ -54,7 +54,7 @@ export function CurrencyScreen(): ReactNode {
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
           <Text variant="secondary" color="textSecondary" style={tw`pb-3`}>
-            Amounts are not converted. Only the currency sign changes.
+            Only the sign changes. Amounts are not converted.
           </Text>
         }
         ListEmptyComponent={
@@ -66,8 +66,8 @@ export function CurrencyScreen(): ReactNode {
           <RowCardSlice isFirst={index === 0} isLast={index === currencies.length - 1}>
             <CheckRow
               role="radio"
-              title={item.name}
-              value={item.code}
+              title={item.code}
+              subtitle={item.name}
               isChecked={item.code === currentCode}
               onPress={() => chooseCurrency(item.code)}
             />

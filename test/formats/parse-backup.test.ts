@@ -85,7 +85,7 @@ describe('a valid backup', () => {
 describe('an invalid backup names the cause', () => {
   test.each([
     ['an empty file', '', 'The file is empty.'],
-    ['plain text', 'Call Mara', 'Choose a file made with Create backup.'],
+    ['plain text', 'Call Mara', 'This is a different kind of file.'],
     ['other JSON', '[1, 2]', 'This file wasn’t made by Leadline.'],
     ['another app', buildBackupText({ app: 'notes' }), 'This file wasn’t made by Leadline.'],
     ['a truncated file', VERSION_1_TEXT.slice(0, -200), 'The file is damaged or incomplete.'],

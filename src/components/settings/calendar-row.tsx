@@ -38,8 +38,8 @@ export function CalendarRow({ access }: { access: CalendarAccess }): ReactNode {
       );
     }
     openChoiceSheet({
-      title: 'Calendar',
-      subtitle: 'New events go here. A calendar with an account syncs them off this phone.',
+      title: 'Add new events to',
+      subtitle: 'An online calendar syncs events off this phone.',
       options: calendars.map(({ id, title, accountName }) => ({
         value: id,
         label: title,

@@ -18,7 +18,7 @@ export const MAX_BACKUP_MEGABYTE_COUNT = 200;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTE_COUNT * 1024 * 1024;
 
 const JSON_PROGRESS_SHARE = 0.2;
-const HOW_TO_CHOOSE = 'Choose a file made with Create backup. Its name ends in .json.';
+const HOW_TO_CHOOSE = 'Choose a .json file made with Create backup.';
 
 export interface Backup extends Snapshot {
   exportedAt: string;
@@ -35,7 +35,7 @@ function describeUnparsableText(text: string): string {
     return 'The file is damaged or incomplete. Try another copy of it.';
   }
   if (text.includes('\0')) return `The file isn’t UTF-8 text. ${HOW_TO_CHOOSE}`;
-  return `${HOW_TO_CHOOSE} For a spreadsheet or contacts, use Import leads.`;
+  return `This is a different kind of file. ${HOW_TO_CHOOSE} For a spreadsheet or contacts, use Import leads.`;
 }
 
 /** Validates the whole of `text`. Rejects with a `BackupError` that names the first problem. */
