@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { BackHandler, Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
+const SWIPE_MIN_DISTANCE = 10;
+
 /** The shape of a `forwardRef` component, which Text and TextInput have in react-native-web. */
 interface ForwardRefComponent {
   render: (props: TextProps, ref: unknown) => ReactNode;
@@ -49,12 +51,25 @@ function installBackButton(): void {
   document.addEventListener('keydown', handleKeyDown, { capture: true });
 }
 
+/** A browser ends a mouse drag with a click, whereas a swipe on a phone cancels the press. */
+function cancelPressAfterSwipe(): void {
+  let startX = 0;
+  const handleClick = (event: MouseEvent): void => {
+    const isPointerClick = event.detail > 0;
+    if (isPointerClick && Math.abs(event.clientX - startX) > SWIPE_MIN_DISTANCE)
+      event.stopPropagation();
+  };
+  document.addEventListener('pointerdown', (event) => (startX = event.clientX), { capture: true });
+  document.addEventListener('click', handleClick, { capture: true });
+}
+
 /** Supplies the parts of React Native that react-native-web lacks. */
 export function installReactNativeShims(fontScale: number): void {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
   });
   installBackButton();
+  cancelPressAfterSwipe();
   applyPhoneDimensions(fontScale);
   if (fontScale !== 1) applyFontScale(fontScale);
 }

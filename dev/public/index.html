@@ -28,6 +28,7 @@
       #root {
         display: flex;
         height: 100%;
+        user-select: none;
       }
       * {
         scrollbar-width: none;
@@ -35,6 +36,13 @@
       input:focus,
       textarea:focus {
         outline: none;
+      }
+      /* As on a phone, a multiline field grows with its text and a switch has a white thumb. */
+      textarea {
+        field-sizing: content;
+      }
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
       }
       /* react-native-safe-area-context reads the insets from this element's padding. */
       body > [style*='safe-area-inset-top'] {

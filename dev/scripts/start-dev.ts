@@ -1,14 +1,24 @@
 import type { ChildProcess } from 'node:child_process';
+import { createServer } from 'node:net';
 
-import {
-  findFreePort,
-  PHONE_PROJECT_DIRECTORY,
-  PREVIEW_PROJECT_DIRECTORY,
-  spawnExpo,
-} from './expo-cli';
+import { PHONE_PROJECT_DIRECTORY, PREVIEW_PROJECT_DIRECTORY, spawnExpo } from './expo-cli';
 
 const FIRST_PHONE_PORT = 8081;
 const FIRST_PREVIEW_PORT = 8082;
+
+function isPortFree(port: number): Promise<boolean> {
+  return new Promise((resolve) => {
+    const server = createServer();
+    server.once('error', () => resolve(false));
+    server.listen(port, () => server.close(() => resolve(true)));
+  });
+}
+
+async function findFreePort(firstPort: number): Promise<number> {
+  let port = firstPort;
+  while (!(await isPortFree(port))) port++;
+  return port;
+}
 
 /** The Expo CLI prints its QR code and reads keys only when it has the terminal. */
 function startPhoneServer(port: number): ChildProcess {
@@ -24,6 +34,8 @@ function startPreviewServer(port: number): ChildProcess {
   const server = spawnExpo(['start', '--port', String(port)], {
     projectDirectory: PREVIEW_PROJECT_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
+    // Skips the download of React Native DevTools, which a browser does not use.
+    env: { EXPO_UNSTABLE_HEADLESS: '1' },
   });
   server.stdout?.pipe(process.stdout);
   return server;
