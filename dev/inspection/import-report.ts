@@ -45,7 +45,7 @@ function listRowProblems(row: PreviewRow, table: ImportTable): Problem[] {
 
 function getColumnProblem(column: UnsettledColumn, regionCode: string): Problem {
   const formatName = FORMAT_NAMES[column.format[column.example.kind]].toLowerCase();
-  const choice = `Read as ${formatName}, as in the region ${regionCode}.`;
+  const choice = `“${column.example.text}” is read with the ${formatName}, as in ${regionCode}.`;
   return {
     rowNumber: column.example.rowNumber,
     message: `${describeUnsettledColumn(column)} ${choice}`,

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 
 import { OptionList } from '@/components/lead/option-list';
 import { Button } from '@/components/ui/button';
@@ -9,30 +8,21 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { findLabelByName, type LabelCollectionName } from '@/domain/label';
 import { sortLabels } from '@/domain/label-sort';
-import { labelNameSchema, type LeadFormValues } from '@/domain/lead-form';
+import { labelNameSchema } from '@/domain/lead-form';
 import { useAppState } from '@/hooks/use-app-state';
 
-interface LabelDescription {
+interface LabelFieldProps {
   label: string;
   collectionName: LabelCollectionName;
   /** A sample name for the placeholder. */
   example: string;
-}
-
-interface LabelSheetProps extends LabelDescription {
-  /** Empty for none. */
+  /** The label's name, or an empty string for none. */
   value: string;
   onChange: (name: string) => void;
 }
 
-/** Returns a name only. The label itself is created when the lead is saved. */
-function LabelSheet({
-  label,
-  collectionName,
-  example,
-  value,
-  onChange,
-}: LabelSheetProps): ReactNode {
+function LabelSheet(props: LabelFieldProps): ReactNode {
+  const { label, collectionName, example, value, onChange } = props;
   const { close } = useOverlay();
   const labels = useAppState((state) => state.database[collectionName]);
   const [text, setText] = useState('');
@@ -82,22 +72,14 @@ function LabelSheet({
   );
 }
 
-interface LabelFieldProps extends LabelDescription {
-  name: 'sourceName' | 'categoryName';
-}
-
-/** A source or a category: picked from the existing ones, or typed. */
-export function LabelField({ name, ...description }: LabelFieldProps): ReactNode {
+/** Picks or types the name of a source or a category. It creates no label itself. */
+export function LabelField(props: LabelFieldProps): ReactNode {
   const openOverlay = useOpenOverlay();
-  const { field, fieldState } = useController<LeadFormValues, typeof name>({ name });
   return (
     <SelectButton
-      label={description.label}
-      valueText={field.value || undefined}
-      error={fieldState.error?.message}
-      onPress={() =>
-        openOverlay(<LabelSheet {...description} value={field.value} onChange={field.onChange} />)
-      }
+      label={props.label}
+      valueText={props.value || undefined}
+      onPress={() => openOverlay(<LabelSheet {...props} />)}
     />
   );
 }

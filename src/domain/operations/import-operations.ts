@@ -123,3 +123,10 @@ export function undoImport(commit: Commit): Operation {
     };
   };
 }
+
+/** Returns how many of the leads that `commit` imported are in `database`. */
+export function countImportedLeads(commit: Commit, database: Database): number {
+  const getIds = ({ leads }: Database): string[] => listRecords(leads).map((lead) => lead.id);
+  const [earlierIds, currentIds] = [new Set(getIds(commit.before)), new Set(getIds(database))];
+  return getIds(commit.after).filter((id) => !earlierIds.has(id) && currentIds.has(id)).length;
+}

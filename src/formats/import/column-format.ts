@@ -26,6 +26,11 @@ export type FormatDecision =
 
 export type ImportLocale = Pick<DeviceLocale, 'regionCode' | 'decimalSeparator'>;
 
+export const FORMAT_ALTERNATIVES = {
+  amount: ['decimalPoint', 'decimalComma'],
+  date: ['dayFirst', 'monthFirst'],
+} as const;
+
 /** Regions that write the month before the day. */
 const MONTH_FIRST_REGIONS = 'US PR GU VI AS MP FM MH PW PH CA CN TW JP KR MN HU LT'.split(' ');
 

@@ -25,5 +25,5 @@ export function describeUnsettledColumn({ header, example }: UnsettledColumn): s
     example.kind === 'date'
       ? 'whether the day or the month comes first'
       : 'whether the separator marks thousands or decimals';
-  return `The column ${header} doesn’t show ${question} in ${quoteCell(example.text)}.`;
+  return `The column ${quoteCell(header)} doesn’t show ${question}.`;
 }

@@ -1,5 +1,8 @@
+import escapeRegExp from 'lodash/escapeRegExp';
+
 import type { ImportedLead } from '@/domain/imported-lead';
 import type { Lead } from '@/domain/lead';
+import { memoizeByReference } from '@/domain/memoize';
 import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
 import { CSV_COLUMNS, NOTE_SEPARATOR } from '@/formats/csv-export';
 
@@ -42,6 +45,9 @@ export interface ImportPreview {
   unsettledColumns: UnsettledColumn[];
 }
 
+/** Notes have no outer spaces, so a separator beside a space is part of a note. */
+const EXPORTED_NOTE_BOUNDARY = new RegExp(`(?<=\\S)${escapeRegExp(NOTE_SEPARATOR)}(?=\\S)`);
+
 function isOwnExport(table: ImportTable): boolean {
   const headerKeys = table.headers.map(getAliasKey);
   return CSV_COLUMNS.every((name) => headerKeys.includes(getAliasKey(name)));
@@ -52,7 +58,7 @@ async function describeColumns(
 ): Promise<{ columns: Column[]; unsettledColumns: UnsettledColumn[] }> {
   const { table, mapping, formatChoices, locale } = request;
   const defaultFormat = getDefaultFormat(locale);
-  const noteSeparator = isOwnExport(table) ? NOTE_SEPARATOR : undefined;
+  const noteSeparator = isOwnExport(table) ? EXPORTED_NOTE_BOUNDARY : undefined;
   const columns: Column[] = [];
   const unsettledColumns: UnsettledColumn[] = [];
   for (const [columnIndex, header] of table.headers.entries()) {
@@ -96,4 +102,20 @@ export function listLeadsToImport(
   return preview.rows.flatMap(({ lead, duplicate }) =>
     lead && (includesDuplicates || !duplicate) ? [lead] : [],
   );
+}
+
+export type RowGroupName = 'new' | 'duplicates' | 'problems';
+
+/** A new or duplicate row that has a problem is also in `problems`. */
+export const groupPreviewRows = memoizeByReference(
+  ({ rows }: ImportPreview): Record<RowGroupName, PreviewRow[]> => ({
+    new: rows.filter((row) => row.lead && !row.duplicate),
+    duplicates: rows.filter((row) => row.duplicate),
+    problems: rows.filter((row) => row.problems.length > 0),
+  }),
+);
+
+export function countLeadsToImport(preview: ImportPreview, includesDuplicates: boolean): number {
+  const groups = groupPreviewRows(preview);
+  return groups.new.length + (includesDuplicates ? groups.duplicates.length : 0);
 }

@@ -8,7 +8,7 @@ import { readCsv } from './readers/csv-reader';
 import { decodeText } from './readers/text-decoding';
 import { isVcardText, readVcards } from './readers/vcard-reader';
 import { readXlsx } from './readers/xlsx-reader';
-import type { ImportTable } from './table';
+import type { ImportTable, ImportTables } from './table';
 
 export interface ImportFile {
   byteCount: number;
@@ -46,13 +46,13 @@ async function readTables(
 }
 
 /**
- * Returns the contact lists in `file`: one, or one for each sheet of a workbook that holds one.
- * The content decides the format, not the file name. Rejects with an `ImportError` for a refusal.
+ * Returns the contact lists in `file`. The content decides the format, not the file name.
+ * Rejects with an `ImportError` for a refusal.
  */
 export async function readImportFile(
   file: ImportFile,
   onProgress?: ProgressListener,
-): Promise<[ImportTable, ...ImportTable[]]> {
+): Promise<ImportTables> {
   assertByteCount(file.byteCount);
   const bytes = await file.readBytes();
   assertByteCount(bytes.length);

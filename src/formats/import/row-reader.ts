@@ -16,7 +16,7 @@ export interface Column {
   field: ImportField;
   format: ColumnFormat;
   /** Set if a cell of this column holds several notes. */
-  noteSeparator?: string;
+  noteSeparator?: RegExp;
 }
 
 export interface RowResult {

@@ -1,3 +1,6 @@
+import { memoizeByReference } from '@/domain/memoize';
+import { cleanText } from '@/domain/text';
+
 /** A number comes only from a numeric workbook cell, and has no separator to interpret. */
 export type Cell = string | number;
 
@@ -24,6 +27,9 @@ export interface ImportTable {
   rows: TableRow[];
 }
 
+/** The contact lists of one file. Only a workbook has more than one. */
+export type ImportTables = readonly [ImportTable, ...ImportTable[]];
+
 /** Separates several values in one cell, as in a Google Contacts export. */
 export const VALUE_SEPARATOR = ' ::: ';
 
@@ -45,3 +51,17 @@ export function listSamples(
   }
   return samples;
 }
+
+const MAX_SAMPLE_LENGTH = 100;
+
+/** Returns the columns that have a value, each with its first one as one short line. */
+export const listFilledColumns = memoizeByReference(
+  ({ headers, rows }: ImportTable): { index: number; header: string; sample: string }[] =>
+    headers.flatMap((header, index) =>
+      listSamples(rows, index, 1).map((sample) => ({
+        index,
+        header,
+        sample: cleanText(sample.slice(0, MAX_SAMPLE_LENGTH)),
+      })),
+    ),
+);

@@ -2,7 +2,7 @@ import { isValidEmail } from '@/domain/lead-rules';
 
 import type { Reading } from './reading';
 
-const SEPARATORS = /(?:mailto:|:::|[\s,;<>|])+/i;
+const SEPARATORS = /(?:mailto:|:::|[\s,;<>])+/i;
 
 /** Returns the first address in `text`. Any other content makes the remainder. */
 export function parseEmail(text: string): Reading<string> {

@@ -1,0 +1,66 @@
+import { useStore as useZustandStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+
+import { showToast } from '@/components/ui/toast';
+import { useDialogs } from '@/components/ui/use-dialogs';
+import { formatCount } from '@/domain/count-format';
+import { memoizeByReference } from '@/domain/memoize';
+import { countImportedLeads, undoImport } from '@/domain/operations/import-operations';
+import type { Commit } from '@/domain/operations/operation';
+import { useStore } from '@/hooks/use-app-state';
+import { useCommit } from '@/hooks/use-commit';
+import type { AppStore } from '@/store/app-store';
+
+export interface CompletedImport {
+  listName: string;
+  leadCount: number;
+  commit: Commit;
+}
+
+interface LastImport {
+  lastImport: CompletedImport | undefined;
+  setLastImport: (completedImport: CompletedImport) => void;
+  /** Asks first. Resolves to true if the import was undone. */
+  undoLastImport: () => Promise<boolean>;
+}
+
+/** Outlives the Import screen, so that the user can look at the leads and still undo. */
+const getLastImportStore = memoizeByReference((_appStore: AppStore) =>
+  createStore<{ lastImport?: CompletedImport }>(() => ({})),
+);
+
+export function useLastImport(): LastImport {
+  const lastImportStore = getLastImportStore(useStore());
+  const { lastImport } = useZustandStore(lastImportStore);
+  const { confirm, runWithProgress } = useDialogs();
+  const commit = useCommit();
+
+  async function undoLastImport(): Promise<boolean> {
+    if (!lastImport) return false;
+    const isConfirmed = await confirm({
+      title: 'Undo this import?',
+      message: 'The imported leads are removed, except any that you have edited since.',
+      confirmLabel: 'Remove leads',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    const undo = await runWithProgress('Undoing the import', (onProgress) =>
+      commit(undoImport(lastImport.commit), { onProgress }),
+    );
+    if (!undo) return false;
+    const keptCount = countImportedLeads(lastImport.commit, undo.after);
+    showToast(
+      keptCount > 0
+        ? `Import undone · ${formatCount(keptCount, 'edited lead')} kept`
+        : 'Import undone',
+    );
+    lastImportStore.setState({ lastImport: undefined });
+    return true;
+  }
+
+  return {
+    lastImport,
+    setLastImport: (completedImport) => lastImportStore.setState({ lastImport: completedImport }),
+    undoLastImport,
+  };
+}
