@@ -39,6 +39,14 @@ export const INSIGHTS_SCENES: Scene[] = [
   createChartScene('analytics-charts-12-months', '12 months'),
   createChartScene('analytics-charts-all-time', 'All time'),
   {
+    name: 'analytics-empty-charts',
+    parameters: { leadCount: 1 },
+    prepare: async (page) => {
+      await openAnalytics(page, '30 days');
+      await scrollToText(page, 'Contacts per week');
+    },
+  },
+  {
     name: 'analytics-too-little-data',
     parameters: { leadCount: 1 },
     prepare: (page) => openAnalytics(page, 'All time'),

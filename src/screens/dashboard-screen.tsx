@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { BackupSuggestion } from '@/components/backup/backup-suggestion';
-import { RestoreBackupButton } from '@/components/backup/restore-backup-button';
 import { WeeklyCountChart } from '@/components/charts/series-charts';
 import { StatusBarChart } from '@/components/charts/status-bar-chart';
 import { AttentionSection } from '@/components/dashboard/attention-section';
 import { ConversionCard } from '@/components/dashboard/conversion-card';
 import { DueTodaySection } from '@/components/dashboard/due-today-section';
+import { NoLeadsCard } from '@/components/lead/no-leads-card';
 import { AlertsBanner } from '@/components/reminder/alerts-banner';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { TabHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -19,21 +17,6 @@ import { LEAD_STATUSES } from '@/domain/lead';
 import { useAppState, useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
 import { useAppNavigation, useOpenLeads } from '@/navigation/use-app-navigation';
-
-function NoLeadsCard(): ReactNode {
-  const navigation = useAppNavigation();
-  return (
-    <EmptyState
-      icon="people"
-      title="No leads yet"
-      message="Add the first person you want to follow up with. Everything stays on this phone."
-    >
-      <Button icon="add" label="Add lead" onPress={() => navigation.navigate('LeadForm')} />
-      <Button variant="tonal" label="Import leads" onPress={() => navigation.navigate('Import')} />
-      <RestoreBackupButton />
-    </EmptyState>
-  );
-}
 
 function DashboardSections({ figures }: { figures: DashboardFigures }): ReactNode {
   const openLeads = useOpenLeads();

@@ -65,13 +65,13 @@ export function AnalyticsReport({ period }: { period: Period }): ReactNode {
       <MonthlyValueChart
         title="Converted value by month"
         series={analytics.closed.convertedValueByMonth}
-        emptyMessage="Convert a lead that has a value to see it here."
+        emptyMessage="Convert a lead that has a value."
       />
       <WeeklyCountChart
         title="Contacts per week"
         unitName="contact"
         series={analytics.contactsByWeek}
-        emptyMessage="Log a call or a message on a lead to see it here."
+        emptyMessage="Log a call or a message on a lead."
       />
     </>
   );

@@ -1,13 +1,14 @@
 import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/theme/theme';
 
-import { ColumnPlot, PLOT_HEIGHT, type Column } from './column-plot';
+import type { Column } from './column-layout';
+import { ColumnPlot, PLOT_HEIGHT } from './column-plot';
 import { NoDataCard } from './no-data-card';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -42,11 +43,12 @@ export function ColumnChart({ title, columns, emptyMessage }: ColumnChartProps):
         <Text variant="secondary" color="textSecondary">
           {selectedColumn.name}
         </Text>
-        <Text variant="bodyStrong" color="primary">
+        <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.5}>
           {selectedColumn.valueText}
         </Text>
       </View>
-      <Pressable
+      <View
+        accessible
         accessibilityRole="adjustable"
         aria-label={`${title}. Highest: ${highestColumn.valueText}, ${highestColumn.name}`}
         aria-valuetext={`${selectedColumn.name}: ${selectedColumn.valueText}`}
@@ -54,14 +56,22 @@ export function ColumnChart({ title, columns, emptyMessage }: ColumnChartProps):
         onAccessibilityAction={({ nativeEvent }) =>
           setRequestedIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }
-        onPressIn={({ nativeEvent }) =>
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={({ nativeEvent }) =>
           setRequestedIndex(Math.floor((nativeEvent.locationX / width) * columns.length))
         }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={{ height: PLOT_HEIGHT }}
       >
-        {width > 0 && <ColumnPlot columns={columns} selectedIndex={selectedIndex} width={width} />}
-      </Pressable>
+        {width > 0 && (
+          <ColumnPlot
+            columns={columns}
+            highestValueLabel={highestColumn.valueLabel}
+            selectedIndex={selectedIndex}
+            width={width}
+          />
+        )}
+      </View>
     </Card>
   );
 }

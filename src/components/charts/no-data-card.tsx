@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { RowCard } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
+import { useTheme } from '@/theme/theme';
 
 interface NoDataCardProps {
   /** Says how the user gets data into the chart. */
@@ -9,9 +10,10 @@ interface NoDataCardProps {
 }
 
 export function NoDataCard({ message }: NoDataCardProps): ReactNode {
+  const { tw } = useTheme();
   return (
-    <RowCard>
+    <Card style={tw`px-0 py-2`}>
       <ListRow icon="bar-chart-outline" title="Nothing to show yet" subtitle={message} />
-    </RowCard>
+    </Card>
   );
 }

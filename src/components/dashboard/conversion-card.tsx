@@ -14,7 +14,7 @@ function ValueTotal({ name, amount }: { name: string; amount: number }): ReactNo
   const formatMoney = useMoneyFormatter();
   const amountText = formatMoney(amount);
   return (
-    <View accessible aria-label={`${name}, ${amountText}`} style={tw`min-w-1/2 pr-2`}>
+    <View accessible aria-label={`${name}, ${amountText}`} style={tw`min-w-1/2 max-w-full pr-2`}>
       <Text variant="secondary" color="onHeroSecondary">
         {name}
       </Text>

@@ -3,7 +3,7 @@ import { formatCount, formatInteger } from '@/domain/count-format';
 import type { LeadSummary } from './lead-summary';
 
 /** Replaces a figure that has too little data. */
-export const MISSING_FIGURE = '–';
+const MISSING_FIGURE = '–';
 
 /** Returns a whole percentage. Only an exact 0 or 1 gives "0%" or "100%". */
 export function formatRate(rate: number | null): string {
