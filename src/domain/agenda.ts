@@ -1,6 +1,7 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import flatten from 'lodash/flatten';
 import sortedIndexBy from 'lodash/sortedIndexBy';
+import sumBy from 'lodash/sumBy';
 
 import { getPartition, getRecordsOfLead, type Collection } from './collection';
 import type { Database } from './database';
@@ -37,7 +38,7 @@ function compareDueTimes(first: AgendaItem, second: AgendaItem): number {
 }
 
 /** Returns the agenda of `leads` and their `reminders`, earliest first. */
-export function buildAgenda(leads: readonly Lead[], reminders: readonly Reminder[]): AgendaItem[] {
+function buildAgenda(leads: readonly Lead[], reminders: readonly Reminder[]): AgendaItem[] {
   const leadsById = new Map(leads.map((lead) => [lead.id, lead]));
   const leadsWithSharedFollowUp = new Set<Lead>();
   const items: AgendaItem[] = [];
@@ -58,13 +59,15 @@ export function buildAgenda(leads: readonly Lead[], reminders: readonly Reminder
 
 const buildPartitionAgenda = memoizeByReference(buildAgenda);
 
+function listPartitionAgendas({ leads, reminders }: AgendaSource): AgendaItem[][] {
+  return leads.map((partition, index) =>
+    buildPartitionAgenda(partition, getPartition(reminders, index)),
+  );
+}
+
 const mergePartitionAgendas = memoizeByReference(
-  (leads: Collection<Lead>, reminders: Collection<Reminder>): readonly AgendaItem[] => {
-    const agendas = leads.map((partition, index) =>
-      buildPartitionAgenda(partition, getPartition(reminders, index)),
-    );
-    return flatten(agendas).sort(compareDueTimes);
-  },
+  (leads: Collection<Lead>, reminders: Collection<Reminder>): readonly AgendaItem[] =>
+    flatten(listPartitionAgendas({ leads, reminders })).sort(compareDueTimes),
 );
 
 /** Returns the whole agenda, earliest first. The result is cached. */
@@ -87,13 +90,30 @@ export const getNextItemsByLeadId = memoizeByReference(
   },
 );
 
-export function countItemsDueBefore(agenda: readonly AgendaItem[], time: number): number {
+function getIndexAtTime(agenda: readonly AgendaItem[], time: number): number {
   return sortedIndexBy<{ dueTime: number }>(agenda, { dueTime: time }, (item) => item.dueTime);
 }
 
+/** Cheaper than `getAgenda` right after an edit, since it does not merge the partitions. */
+export function countItemsDueBefore(source: AgendaSource, time: number): number {
+  return sumBy(listPartitionAgendas(source), (agenda) => getIndexAtTime(agenda, time));
+}
+
+export function hasAgendaItems(source: AgendaSource): boolean {
+  return listPartitionAgendas(source).some((agenda) => agenda.length > 0);
+}
+
+/** Returns the earliest due time from `now` on, or Infinity. */
+export function getNextDueTime(source: AgendaSource, now: number): number {
+  const dueTimes = listPartitionAgendas(source).map(
+    (agenda) => agenda[getIndexAtTime(agenda, now)]?.dueTime ?? Infinity,
+  );
+  return Math.min(...dueTimes);
+}
+
 export function splitAgenda(agenda: readonly AgendaItem[], now: number): AgendaSections {
-  const todayIndex = countItemsDueBefore(agenda, now);
-  const upcomingIndex = countItemsDueBefore(agenda, endOfDay(now).getTime() + 1);
+  const todayIndex = getIndexAtTime(agenda, now);
+  const upcomingIndex = getIndexAtTime(agenda, endOfDay(now).getTime() + 1);
   return {
     overdue: agenda.slice(0, todayIndex),
     today: agenda.slice(todayIndex, upcomingIndex),

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { countItemsDueBefore, getAgenda } from '@/domain/agenda';
+import { countItemsDueBefore } from '@/domain/agenda';
 import { useAppState } from '@/hooks/use-app-state';
 import { TAB_BAR_HEIGHT, useBottomMargin } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
@@ -69,29 +69,36 @@ function Tab({ name, isSelected, overdueCount, onPress }: TabProps): ReactNode {
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { tw, colors } = useTheme();
   const bottom = useBottomMargin();
-  const overdueCount = useAppState(({ database, now }) =>
-    countItemsDueBefore(getAgenda(database), now),
-  );
+  const overdueCount = useAppState(({ database, now }) => countItemsDueBefore(database, now));
   return (
-    <View
-      role="tablist"
-      style={[
-        tw`absolute inset-x-3.5 flex-row rounded-full bg-tab-bar-surface p-1.5`,
-        { bottom, height: TAB_BAR_HEIGHT, boxShadow: `0 6px 16px ${colors.shadow}` },
-      ]}
-    >
-      {state.routes.map((route, index) => (
-        <Tab
-          key={route.key}
-          name={route.name as keyof TabParameters}
-          isSelected={index === state.index}
-          overdueCount={route.name === 'Reminders' ? overdueCount : 0}
-          onPress={() => {
-            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            navigation.navigate(route.name, route.params);
-          }}
-        />
-      ))}
-    </View>
+    <>
+      {/* Hides the strip of content that would scroll into view below the capsule. */}
+      <View
+        style={[
+          tw`absolute inset-x-0 bottom-0 bg-background`,
+          { height: bottom + TAB_BAR_HEIGHT / 2 },
+        ]}
+      />
+      <View
+        role="tablist"
+        style={[
+          tw`absolute inset-x-3.5 flex-row rounded-full bg-tab-bar-surface p-1.5`,
+          { bottom, height: TAB_BAR_HEIGHT, boxShadow: `0 6px 16px ${colors.shadow}` },
+        ]}
+      >
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name as keyof TabParameters}
+            isSelected={index === state.index}
+            overdueCount={route.name === 'Reminders' ? overdueCount : 0}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name, route.params);
+            }}
+          />
+        ))}
+      </View>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { endOfDay } from 'date-fns/endOfDay';
 
-import { countItemsDueBefore, getAgenda } from '@/domain/agenda';
+import { getNextDueTime } from '@/domain/agenda';
 
 import type { StateStore } from './app-state';
 
@@ -10,9 +10,7 @@ export function startClock(state: StateStore): () => void {
 
   const scheduleTick = (): void => {
     const { database, now } = state.getState();
-    const agenda = getAgenda(database);
-    const nextDueTime = agenda[countItemsDueBefore(agenda, now)]?.dueTime ?? Infinity;
-    const tickTime = Math.min(nextDueTime, endOfDay(now).getTime()) + 1;
+    const tickTime = Math.min(getNextDueTime(database, now), endOfDay(now).getTime()) + 1;
     clearTimeout(timer);
     timer = setTimeout(() => state.setState({ now: Date.now() }), tickTime - Date.now());
   };

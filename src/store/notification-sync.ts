@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 
-import { findOpenItem, getAgenda } from '@/domain/agenda';
+import { findOpenItem, hasAgendaItems } from '@/domain/agenda';
 import type { Database } from '@/domain/database';
 import type { NotificationRequest, NotificationService } from '@/services/notifications';
 
@@ -48,9 +48,7 @@ export class NotificationSync {
   handleAgendaChange(): Promise<void> {
     const { database, alertStatus } = this.state.getState();
     const shouldPrompt =
-      !this.hasPrompted &&
-      alertStatus.permission === 'undetermined' &&
-      getAgenda(database).length > 0;
+      !this.hasPrompted && alertStatus.permission === 'undetermined' && hasAgendaItems(database);
     return shouldPrompt ? this.requestPermission() : this.syncNotifications();
   }
 

@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -28,7 +29,7 @@ const SWIPE_ACTIONS = [
   { name: 'delete', label: 'Delete' },
 ];
 
-/** A solid call button if the item can be done by phone; otherwise the icon of its type. */
+/** An outlined call button if the item can be done by phone; otherwise the icon of its type. */
 function LeadingControl({ item, isOverdue }: { item: AgendaItem; isOverdue: boolean }): ReactNode {
   const { tw } = useTheme();
   const startContact = useStartContact();
@@ -48,8 +49,8 @@ function LeadingControl({ item, isOverdue }: { item: AgendaItem; isOverdue: bool
       onPress={() => startContact(item.lead, 'call', item)}
       style={style}
     >
-      <View style={tw`h-10 w-10 items-center justify-center rounded-full bg-${tone}`}>
-        <Icon name="call" size={19} color={isOverdue ? 'onError' : 'onPrimary'} />
+      <View style={tw`rounded-full border-[1.5px] border-${tone}`}>
+        <IconTile name="call" tone={tone} size={37} shape="circle" />
       </View>
     </Touchable>
   );
@@ -73,7 +74,7 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
   const typeName = REMINDER_TYPE_NAMES[getItemType(item)];
   const title = isOnLeadScreen ? typeName : getDisplayName(item.lead);
   const summary = getItemSummary(item);
-  const summaryText = summary === title ? '' : ` · ${summary}`;
+  const hasSummary = summary !== title;
   const isOverdue = item.dueTime < now;
   const dueText =
     isSameDay(item.dueTime, now) && !isOnLeadScreen
@@ -89,7 +90,7 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
     <View style={tw`flex-row items-center gap-2.5 bg-surface pl-3.5 pr-1`}>
       <LeadingControl item={item} isOverdue={isOverdue} />
       <Touchable
-        label={`${title}, ${isOverdue ? 'overdue, ' : ''}${dueText}${summaryText}`}
+        label={compact([title, isOverdue && 'overdue', dueText, hasSummary && summary]).join(', ')}
         onPress={openItem}
         accessibilityActions={SWIPE_ACTIONS}
         onAccessibilityAction={({ nativeEvent: { actionName } }) => {
@@ -101,13 +102,22 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
         <Text variant="rowTitle" numberOfLines={isTextLarge ? 2 : 1}>
           {title}
         </Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={isTextLarge ? 4 : 2}>
-          {isOverdue && <Icon name="alert-circle" size={13} color="error" />}
-          <Text variant="label" color={isOverdue ? 'error' : 'primary'}>
+        <View style={tw`flex-row flex-wrap gap-x-2`}>
+          <Text variant="label" color={isOverdue ? 'error' : 'primary'} style={tw`max-w-full`}>
+            {isOverdue && <Icon name="alert-circle" size={13} color="error" />}
             {isOverdue ? ` ${dueText}` : dueText}
           </Text>
-          {summaryText}
-        </Text>
+          {hasSummary && (
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={2}
+              style={tw`max-w-full`}
+            >
+              {summary}
+            </Text>
+          )}
+        </View>
       </Touchable>
       <View style={tw.style('-ml-2.5', !isTextLarge && 'flex-row')}>
         <IconButton

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { getAgenda } from '@/domain/agenda';
+import { hasAgendaItems } from '@/domain/agenda';
 import { useAlertActions } from '@/hooks/use-alert-actions';
 import { useAppState, useStore } from '@/hooks/use-app-state';
 
@@ -9,7 +9,7 @@ import { useAppState, useStore } from '@/hooks/use-app-state';
 export function AlertsBanner(): ReactNode {
   const store = useStore();
   const alertStatus = useAppState((state) => state.alertStatus);
-  const hasAgenda = useAppState((state) => getAgenda(state.database).length > 0);
+  const hasAgenda = useAppState((state) => hasAgendaItems(state.database));
   const { enableNotifications, enableExactAlarms } = useAlertActions();
 
   if (!hasAgenda || !alertStatus.isKnown) return null;

@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -9,20 +9,23 @@ import { QUICK_DATES } from '@/domain/quick-dates';
 import { useAgendaActions } from '@/hooks/use-agenda-actions';
 import { useStore } from '@/hooks/use-app-state';
 import { useServices } from '@/hooks/use-services';
-import { useAppNavigation } from '@/navigation/use-app-navigation';
+import type { StackParameters } from '@/navigation/routes';
 import type { NotificationResponse } from '@/services/notifications';
 
 import { CALENDAR_PROBLEM_MESSAGES } from './calendar-problem';
 
+interface ReminderListenersProps {
+  navigation: NavigationContainerRef<StackParameters>;
+}
+
 /** Reacts to notification presses and calendar failures. Mount it once navigation is ready. */
-export function ReminderListeners(): null {
+export function ReminderListeners({ navigation }: ReminderListenersProps): null {
   const store = useStore();
-  const navigation = useAppNavigation();
   const { notifications } = useServices();
   const { complete, snooze } = useAgendaActions();
 
   function openLead(leadId: string): void {
-    const topRoute = navigation.getState().routes.slice(-1)[0];
+    const topRoute = navigation.getCurrentRoute();
     const isAlreadyOpen = topRoute?.name === 'LeadDetail' && isEqual(topRoute.params, { leadId });
     // `navigate` would reuse an open lead screen, and carry its unsaved note to this lead.
     if (!isAlreadyOpen) navigation.dispatch(StackActions.push('LeadDetail', { leadId }));

@@ -1,5 +1,4 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
   BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
@@ -8,6 +7,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
+import Animated, { Extrapolation, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createRequiredContext } from '@/hooks/create-required-context';
@@ -27,18 +27,16 @@ const [SheetContext, useSheet] = createRequiredContext<{ footer: ReactNode; dism
   'SheetContext',
 );
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactNode {
+  const { tw } = useTheme();
   const { dismiss } = useSheet();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 0.5], Extrapolation.CLAMP),
+  }));
   return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior="none"
-    >
-      <Pressable role="button" aria-label="Close" onPress={dismiss} style={{ flex: 1 }} />
-    </BottomSheetBackdrop>
+    <Animated.View style={[style, tw`bg-scrim`, fadeStyle]}>
+      <Pressable role="button" aria-label="Close" onPress={dismiss} style={tw`flex-1`} />
+    </Animated.View>
   );
 }
 

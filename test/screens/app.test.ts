@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildLead, buildReminder } from '@test/support/builders';
+import { openLeadDetail } from '@test/support/reminder-screens';
+import { renderApp } from '@test/support/render-app';
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['readable', false],
+  ['unreadable', true],
+])('the splash screen is hidden when the data is %s', async (_, areReadsFailing) => {
+  const app = await renderApp({
+    prepare: ({ storage }) => Object.assign(storage, { areReadsFailing }),
+  });
+
+  expect(app.services.system.isSplashScreenVisible).toBe(false);
+});
+
+test('a render error shows the error screen, and Try again returns to the app', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const lead = buildLead();
+  const FailingInput = () => {
+    throw new Error('Simulated render error');
+  };
+  const app = await renderApp({
+    data: { leads: [lead], reminders: [buildReminder(lead)] },
+    prepare: (services) => (services.DateTimeInput = FailingInput),
+  });
+  await openLeadDetail(app);
+  await app.press('Set reminder');
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  await app.press('Try again');
+
+  expect(screen.getByRole('heading', { name: 'Dashboard' })).toBeOnTheScreen();
+});
