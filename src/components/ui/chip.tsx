@@ -30,7 +30,8 @@ export function Chip(props: ChipProps): ReactNode {
     >
       <View
         style={tw.style(
-          'min-h-9 flex-row items-center gap-1 rounded-full border px-3 py-1',
+          'min-h-9 flex-row items-center gap-0.5 rounded-full border py-1',
+          trailingIcon ? 'pl-2.5 pr-1.5' : 'px-3',
           isSelected ? 'border-primary bg-primary-container' : 'border-border bg-surface',
         )}
       >
