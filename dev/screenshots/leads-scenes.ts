@@ -11,10 +11,16 @@ import {
 
 import type { Scene } from './scene';
 
+/** Playwright would scroll to a control in a sheet that is still sliding in. */
+const SHEET_OPENING_MS = 600;
+
 /** Opens the Leads tab, then presses each control in turn. */
 async function pressFromLeads(page: Page, ...names: (string | RegExp)[]): Promise<void> {
   await openTab(page, 'Leads');
-  for (const name of names) await pressControl(page, name);
+  for (const name of names) {
+    await pressControl(page, name);
+    await page.waitForTimeout(SHEET_OPENING_MS);
+  }
 }
 
 async function searchLeads(page: Page, query: string): Promise<void> {

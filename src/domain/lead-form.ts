@@ -14,6 +14,7 @@ import {
 } from './lead-rules';
 import type { LeadFields } from './operations/lead-operations';
 import { cleanPhone, cleanText } from './text';
+import { getLengthError } from './text-length';
 import { formatTypedAmount, parseTypedAmount, type DecimalSeparator } from './typed-amount';
 
 /** The form's state. An empty string is an absent value. */
@@ -61,7 +62,13 @@ function convertEmptyToUndefined(text: string): string | undefined {
 }
 
 function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().overwrite(cleanText).max(maxLength, `Use ${maxLength} characters or fewer`);
+  return z
+    .string()
+    .overwrite(cleanText)
+    .superRefine((text, context) => {
+      const lengthError = getLengthError(text, maxLength);
+      if (lengthError) context.addIssue(lengthError);
+    });
 }
 
 function createAmountSchema(separator: DecimalSeparator): z.ZodType<number | undefined, string> {

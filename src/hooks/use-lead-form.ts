@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 
-import { useDialogs } from '@/components/ui/use-dialogs';
 import { getLeadAgenda } from '@/domain/agenda';
 import { findLead } from '@/domain/database';
 import type { Lead } from '@/domain/lead';
@@ -19,6 +17,7 @@ import { useAppNavigation } from '@/navigation/use-app-navigation';
 import { useAppState, useDatabase } from './use-app-state';
 import { useCancelRemindersQuestion } from './use-cancel-reminders-question';
 import { useCommit } from './use-commit';
+import { useDiscardGuard } from './use-discard-guard';
 import { useServices } from './use-services';
 
 interface LeadFormController {
@@ -54,17 +53,6 @@ function useSaveLead(leadId: string): (fields: LeadChanges) => Promise<boolean> 
   };
 }
 
-/** Covers every way to leave the screen: Cancel, Android's back button and the iOS swipe. */
-function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
-  const navigation = useAppNavigation();
-  const { confirmDiscard } = useDialogs();
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    void confirmDiscard().then(
-      (shouldDiscard) => shouldDiscard && navigation.dispatch(data.action),
-    );
-  });
-}
-
 /** Edits `lead`, or creates a lead if it is undefined. Leaves the screen after a save. */
 export function useLeadForm(lead: Lead | undefined): LeadFormController {
   const navigation = useAppNavigation();
@@ -85,7 +73,7 @@ export function useLeadForm(lead: Lead | undefined): LeadFormController {
   });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
 
-  useDiscardConfirmation(isDirty && !isSaved);
+  useDiscardGuard(isDirty && !isSaved);
   // An effect, so that the discard confirmation is off before the screen is removed.
   useEffect(() => {
     if (!isSaved) return;

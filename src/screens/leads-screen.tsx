@@ -2,6 +2,7 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { NoLeadsCard } from '@/components/lead/no-leads-card';
 import { AddLeadButton } from '@/components/lead-list/add-lead-button';
 import { FilterBar } from '@/components/lead-list/filter-bar';
 import { LeadList } from '@/components/lead-list/lead-list';
@@ -18,7 +19,6 @@ import type { LeadSort } from '@/domain/lead-sort';
 import { useAppState } from '@/hooks/use-app-state';
 import { useLeadList } from '@/hooks/use-lead-list';
 import type { TabParameters } from '@/navigation/routes';
-import { useAppNavigation } from '@/navigation/use-app-navigation';
 import { useTheme } from '@/theme/theme';
 
 function formatSummary(shownCount: number, totalCount: number, sort: LeadSort): string {
@@ -28,21 +28,9 @@ function formatSummary(shownCount: number, totalCount: number, sort: LeadSort): 
 }
 
 function NoLeadsScreen(): ReactNode {
-  const navigation = useAppNavigation();
   return (
     <Screen header={<TabHeader title="Leads" subtitle="Everyone you’re selling to" />}>
-      <EmptyState
-        icon="people"
-        title="No leads yet"
-        message="Add the first person you want to follow up with, or bring in a list you already have."
-      >
-        <Button label="Add lead" icon="add" onPress={() => navigation.navigate('LeadForm')} />
-        <Button
-          label="Import leads"
-          variant="tonal"
-          onPress={() => navigation.navigate('Import')}
-        />
-      </EmptyState>
+      <NoLeadsCard />
     </Screen>
   );
 }

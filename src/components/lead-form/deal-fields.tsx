@@ -27,6 +27,10 @@ function useCurrencySymbol(): string {
 export function DealFields(): ReactNode {
   const { field: priority } = useController<LeadFormValues, 'priority'>({ name: 'priority' });
   const { field: status } = useController<LeadFormValues, 'status'>({ name: 'status' });
+  const { field: source } = useController<LeadFormValues, 'sourceName'>({ name: 'sourceName' });
+  const { field: category } = useController<LeadFormValues, 'categoryName'>({
+    name: 'categoryName',
+  });
   const currencySymbol = useCurrencySymbol();
   return (
     <>
@@ -54,9 +58,16 @@ export function DealFields(): ReactNode {
         />
       </FieldRow>
       <FieldRow>
-        <LabelField name="sourceName" label="Source" collectionName="sources" example="Referral" />
         <LabelField
-          name="categoryName"
+          value={source.value}
+          onChange={source.onChange}
+          label="Source"
+          collectionName="sources"
+          example="Referral"
+        />
+        <LabelField
+          value={category.value}
+          onChange={category.onChange}
           label="Category"
           collectionName="categories"
           example="Buyers"

@@ -37,17 +37,16 @@ export function DuplicateNotice({ name, leadId }: DuplicateNoticeProps): ReactNo
   if (!duplicate) return null;
 
   const displayName = getDisplayName(duplicate);
-  const subject =
-    others.length > 0
-      ? `${displayName} and ${formatCount(others.length, 'other')} have`
-      : `${displayName} has`;
+  const hasOthers = others.length > 0;
   return (
     <View aria-live="polite">
       <Banner
         tone="warning"
         icon="copy-outline"
-        title={`${subject} this ${noun}`}
-        message="You can still save."
+        title={
+          hasOthers ? `${displayName} and ${formatCount(others.length, 'other')}` : displayName
+        }
+        message={`already ${hasOthers ? 'have' : 'has'} this ${noun}`}
         action={{
           label: 'View lead',
           // The form stays mounted below the lead, with what was typed.

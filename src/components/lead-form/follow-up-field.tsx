@@ -22,20 +22,18 @@ export function FollowUpField(): ReactNode {
 
   return (
     <>
-      <SectionHeader title="Next follow-up" />
+      <SectionHeader
+        title="Next follow-up"
+        action={
+          dueTime === undefined ? undefined : { label: 'Clear', onPress: () => field.onChange('') }
+        }
+      />
       <ChipRow>
         <QuickDateChips quickDates={FOLLOW_UP_DATES} value={dueTime} onChange={setDueTime} />
-        {dueTime === undefined ? (
+        {dueTime === undefined && (
           <Chip
             label="Pick a date"
             onPress={() => setDueTime(QUICK_DATES.inOneHour.getTime(Date.now()))}
-          />
-        ) : (
-          <Chip
-            label="Clear"
-            accessibilityLabel="Clear follow-up"
-            trailingIcon="close"
-            onPress={() => field.onChange('')}
           />
         )}
       </ChipRow>
@@ -43,7 +41,7 @@ export function FollowUpField(): ReactNode {
         <Field
           label="Next follow-up"
           isLabelHidden
-          warning={isInPast ? 'This time is in the past, so it will show as overdue' : undefined}
+          warning={isInPast ? 'This time is in the past' : undefined}
         >
           <DateTimeBoxes value={dueTime} onChange={setDueTime} />
         </Field>

@@ -6,6 +6,7 @@ import { showErrorToast } from '@/components/ui/toast';
 import { useDialogs } from '@/components/ui/use-dialogs';
 import type { LeadFormValues } from '@/domain/lead-form';
 import { cleanPhone, cleanText } from '@/domain/text';
+import { useAlertActions } from '@/hooks/use-alert-actions';
 import { useServices } from '@/hooks/use-services';
 import type { DeviceContact } from '@/services/contacts';
 
@@ -25,7 +26,8 @@ function getContactValues(contact: DeviceContact): ContactValues {
 
 /** Fills the form from one of the phone's contacts. */
 export function PickContactButton(): ReactNode {
-  const { contacts, links } = useServices();
+  const { contacts } = useServices();
+  const { openSystemSettings } = useAlertActions();
   const { confirm } = useDialogs();
   const { getValues, setValue, trigger } = useFormContext<LeadFormValues>();
   const previousValuesRef = useRef<ContactValues>(undefined);
@@ -48,7 +50,7 @@ export function PickContactButton(): ReactNode {
       confirmLabel: 'Open system settings',
       dismissLabel: 'Not now',
     });
-    if (shouldOpenSettings) await links.openSystemSettings();
+    if (shouldOpenSettings) await openSystemSettings();
   }
 
   async function pickContact(): Promise<void> {

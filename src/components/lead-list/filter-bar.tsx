@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { createOptions, type Option } from '@/components/ui/option';
+import { SectionHeader } from '@/components/ui/section-header';
 import type { Label } from '@/domain/label';
 import { sortLabels } from '@/domain/label-sort';
 import { LEAD_STATUSES, PRIORITIES, PRIORITY_NAMES, STATUS_NAMES } from '@/domain/lead';
@@ -49,10 +50,11 @@ function RemovableChip({ label, onRemove }: { label: string; onRemove: () => voi
   );
 }
 
-/** The filter fields that only other screens set, and the chip that clears everything. */
-function ActiveFilterRow({ filter, onChange, onClear }: FilterBarProps): ReactNode {
+/** The filter fields that only other screens set. */
+function RouteFilterChips({ filter, onChange }: FilterBarProps): ReactNode {
   const { formatDate } = useDateFormatter();
   const now = useNow();
+  if (!filter.attention && filter.createdSince === undefined) return null;
   return (
     <ChipRow>
       {filter.attention && (
@@ -67,13 +69,12 @@ function ActiveFilterRow({ filter, onChange, onClear }: FilterBarProps): ReactNo
           onRemove={() => onChange({ createdSince: undefined })}
         />
       )}
-      <Chip label="Clear all" onPress={onClear} />
     </ChipRow>
   );
 }
 
 export function FilterBar(props: FilterBarProps): ReactNode {
-  const { filter, onChange } = props;
+  const { filter, onChange, onClear } = props;
   const { tw } = useTheme();
   const sources = useAppState((state) => state.database.sources);
   const categories = useAppState((state) => state.database.categories);
@@ -111,8 +112,9 @@ export function FilterBar(props: FilterBarProps): ReactNode {
         />
       </ScrollView>
       {isFilterActive(filter) && (
-        <View style={tw`px-4 py-1`}>
-          <ActiveFilterRow {...props} />
+        <View style={tw`gap-2.5 px-4 pb-0.5 pt-2`}>
+          <SectionHeader title="Filtered" action={{ label: 'Clear all', onPress: onClear }} />
+          <RouteFilterChips {...props} />
         </View>
       )}
     </View>
