@@ -52,6 +52,7 @@ export const DATA_SCENES: Scene[] = [
     name: 'labels-duplicate',
     prepare: async (page) => {
       await pressInSettings(page, /^Sources/, 'Add source');
+      await page.locator('input:focus').waitFor();
       await fillField(page, 'Name', 'referral');
       await pressControl(page, 'Save');
     },
@@ -74,6 +75,8 @@ export const DATA_SCENES: Scene[] = [
   },
   {
     name: 'backup-suggestion',
+    // With alerts on, the skipped days would cover the screen with notifications.
+    parameters: { notifications: 'denied' },
     prepare: async (page) => {
       await pressInSettings(page, /^Sources/, /^Delete /, 'Delete', 'Back');
       await page.clock.fastForward(15 * 24 * 60 * 60 * 1000);

@@ -39,7 +39,7 @@ export function CurrencyScreen(): ReactNode {
       <View style={tw`px-4 pb-3`}>
         <SearchField
           label="Search currencies"
-          placeholder="Search name, code or country"
+          placeholder="Name or code"
           value={query}
           onChangeText={setQuery}
         />

@@ -16,6 +16,9 @@ const ROWS: { key: keyof RecordCounts; title: string }[] = [
   { key: 'categories', title: 'Categories' },
 ];
 
+/** Keeps a six-digit count on one line on a narrow screen. */
+const MAX_CELL_FONT_SCALE = 1.8;
+
 interface CountTableProps {
   /** Undefined when the current data is unreadable. */
   currentCounts?: RecordCounts;
@@ -26,18 +29,23 @@ interface CountTableProps {
 export function CountTable({ currentCounts, restoredCounts }: CountTableProps): ReactNode {
   const { tw } = useTheme();
   const isTextLarge = useIsTextLarge();
-  const rowStyle = tw`flex-row flex-wrap items-center justify-end py-1.5`;
-  const cellStyle = tw.style('text-right', isTextLarge ? 'flex-1' : 'w-18');
+  const rowStyle = tw.style('flex-row items-center py-1.5', isTextLarge && 'flex-wrap justify-end');
+  const titleStyle = isTextLarge ? tw`w-full` : { flex: 1.4 };
+  const cellProps = {
+    style: tw.style('text-right', isTextLarge ? 'w-1/2' : 'flex-1'),
+    maxFontSizeMultiplier: MAX_CELL_FONT_SCALE,
+  };
 
   return (
-    <View style={tw`mb-2 rounded-2xl bg-background px-3.5 py-1.5`}>
+    <View style={tw`mb-2 rounded-2xl bg-background px-3 py-1.5`}>
       <View aria-hidden style={rowStyle}>
+        <View style={titleStyle} />
         {currentCounts && (
-          <Text variant="label" color="textSecondary" style={cellStyle}>
+          <Text variant="label" color="textSecondary" {...cellProps}>
             Now
           </Text>
         )}
-        <Text variant="label" color="primary" style={cellStyle}>
+        <Text variant="label" color="primary" {...cellProps}>
           After
         </Text>
       </View>
@@ -51,15 +59,15 @@ export function CountTable({ currentCounts, restoredCounts }: CountTableProps): 
             aria-label={`${title}: ${current ? `${current} now, ` : ''}${restored} after`}
             style={[rowStyle, tw`border-t border-border`]}
           >
-            <Text variant="bodyMedium" style={isTextLarge ? tw`w-full` : tw`flex-1`}>
+            <Text variant="bodyMedium" style={titleStyle}>
               {title}
             </Text>
             {current && (
-              <Text color="textSecondary" style={cellStyle}>
+              <Text variant="secondary" color="textSecondary" {...cellProps}>
                 {current}
               </Text>
             )}
-            <Text variant="bodyStrong" style={cellStyle}>
+            <Text variant="label" {...cellProps}>
               {restored}
             </Text>
           </View>

@@ -39,7 +39,7 @@ export function CalendarRow({ access }: { access: CalendarAccess }): ReactNode {
     }
     openChoiceSheet({
       title: 'Add new events to',
-      subtitle: 'An online calendar syncs events off this phone.',
+      subtitle: 'Online calendars sync off this phone',
       options: calendars.map(({ id, title, accountName }) => ({
         value: id,
         label: title,

@@ -9,6 +9,7 @@ import { formatCount } from '@/domain/count-format';
 import type { Label, LabelCollectionName } from '@/domain/label';
 import { deleteLabel } from '@/domain/operations/label-operations';
 import { useCommit } from '@/hooks/use-commit';
+import { useIsTextLarge } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
 import { LabelSheet } from './label-sheet';
@@ -28,6 +29,7 @@ function describeUsage(leadCount: number, singular: string): string {
 
 export function LabelRow({ collectionName, label, leadCount }: LabelRowProps): ReactNode {
   const { tw } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const commit = useCommit();
   const openOverlay = useOpenOverlay();
   const { confirm } = useDialogs();
@@ -43,7 +45,7 @@ export function LabelRow({ collectionName, label, leadCount }: LabelRowProps): R
   }
 
   const buttons = (
-    <View style={tw`-mr-2 flex-row`}>
+    <View style={tw.style('-mr-2', !isTextLarge && 'flex-row')}>
       <IconButton
         variant="plain"
         icon="create-outline"

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
-import { useOverlay } from '@/components/ui/overlay';
+import { OVERLAY_ANIMATION_MS, useOverlay } from '@/components/ui/overlay';
 import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
+import { TextField, type TextFieldHandle } from '@/components/ui/text-field';
 import type { Label, LabelCollectionName } from '@/domain/label';
 import { createLabelFormSchema, type LabelFormValues } from '@/domain/label-form';
 import { addLabel, renameLabel } from '@/domain/operations/label-operations';
@@ -13,6 +13,9 @@ import { useAppState } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
 
 import { LABEL_TEXTS } from './label-texts';
+
+/** The sheet is measured, then slides in. An earlier focus would scroll to an off-screen field. */
+const FOCUS_DELAY_MS = 2 * OVERLAY_ANIMATION_MS;
 
 interface LabelSheetProps {
   collectionName: LabelCollectionName;
@@ -30,6 +33,12 @@ export function LabelSheet({ collectionName, label }: LabelSheetProps): ReactNod
     resolver: zodResolver(createLabelFormSchema(labels.filter(({ id }) => id !== label?.id))),
   });
   const { field, fieldState } = useController({ control, name: 'name' });
+  const inputRef = useRef<TextFieldHandle>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const saveLabel = handleSubmit(async ({ name }) => {
     const operation = label
@@ -45,10 +54,10 @@ export function LabelSheet({ collectionName, label }: LabelSheetProps): ReactNod
       footer={<Button label="Save" onPress={saveLabel} />}
     >
       <TextField
+        ref={inputRef}
         label="Name"
         value={field.value}
         error={fieldState.error?.message}
-        autoFocus
         autoCapitalize="sentences"
         returnKeyType="done"
         submitBehavior="submit"

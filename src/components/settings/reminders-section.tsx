@@ -23,7 +23,7 @@ export function RemindersSection({
   function openOffsetPicker(): void {
     openChoiceSheet<number>({
       title: 'Default alert',
-      subtitle: 'For new reminders. Existing ones keep their alert.',
+      subtitle: 'For new reminders',
       options: OFFSET_CHOICES_MIN.map((value) => ({ value, label: formatOffset(value) })),
       value: offsetMin,
       onChoose: (defaultOffsetMin) => commit(updateSettings({ defaultOffsetMin })),

@@ -35,6 +35,9 @@ function normalizeTimestamp(timestamp: string): string {
   return Number.isNaN(date.getTime()) ? timestamp : date.toISOString();
 }
 
+/** Requires a schema for each optional field too, since a restore drops the fields that it lacks. */
+type Shape<T> = Record<keyof T, z.ZodType>;
+
 const id = z.string().max(MAX_ID_LENGTH);
 const text = z.string().max(MAX_TEXT_LENGTH);
 const timestamp = z
@@ -60,7 +63,7 @@ const leadSchema: z.ZodType<Lead> = z.object({
   createdAt: timestamp,
   updatedAt: timestamp,
   statusChangedAt: timestamp,
-});
+} satisfies Shape<Lead>);
 
 const noteSchema: z.ZodType<Note> = z.object({
   id,
@@ -68,7 +71,7 @@ const noteSchema: z.ZodType<Note> = z.object({
   body: z.string().max(MAX_NOTE_LENGTH),
   createdAt: timestamp,
   updatedAt: timestamp,
-});
+} satisfies Shape<Note>);
 
 const reminderSchema: z.ZodType<Reminder> = z.object({
   id,
@@ -87,7 +90,7 @@ const reminderSchema: z.ZodType<Reminder> = z.object({
     .optional(),
   // Never stored: it only tells a restore that the reminder had an event.
   calendarEventId: z.string().optional(),
-});
+} satisfies Shape<Omit<Reminder, 'notificationId'>>);
 
 const activitySchema: z.ZodType<Activity> = z.object({
   id,
@@ -99,12 +102,12 @@ const activitySchema: z.ZodType<Activity> = z.object({
   toStatus: status.optional(),
   channel: z.enum(CONTACT_CHANNELS).optional(),
   outcome: z.enum(CONTACT_OUTCOMES).optional(),
-});
+} satisfies Shape<Activity>);
 
 const labelSchema: z.ZodType<Label> = z.object({
   id,
   name: z.string().max(MAX_LABEL_NAME_LENGTH).regex(/\S/),
-});
+} satisfies Shape<Label>);
 
 export const RECORD_SCHEMAS = {
   sources: labelSchema,
