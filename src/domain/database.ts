@@ -60,6 +60,12 @@ export function findLead(database: Pick<Database, 'leads'>, leadId: string): Lea
   return findRecord(database.leads, { id: leadId });
 }
 
+/** Reports whether anything other than the settings differs, by identity. */
+export function haveRecordsChanged(before: Database, after: Database): boolean {
+  const names = Object.keys(after) as (keyof Database)[];
+  return names.some((name) => name !== 'settings' && before[name] !== after[name]);
+}
+
 function updateCollections(
   database: Database,
   records: Partial<RecordLists>,

@@ -1,12 +1,12 @@
 import isEqual from 'lodash/isEqual';
 
-import type { Database, DataSet } from '@/domain/database';
+import { haveRecordsChanged, type Database, type DataSet } from '@/domain/database';
 import type { Commit, Operation, OperationContext } from '@/domain/operations/operation';
 import { createDefaultSettings, type Settings } from '@/domain/settings';
 import type { ProgressListener } from '@/domain/time-slicing';
 import type { Services } from '@/services/services';
 import { DatabaseStorage } from '@/storage/database-storage';
-import { COLLECTION_NAMES, NewerSchemaError } from '@/storage/manifest';
+import { NewerSchemaError } from '@/storage/manifest';
 import { salvageDataSet } from '@/storage/salvage';
 
 import { createStateStore, type StateStore } from './app-state';
@@ -19,10 +19,7 @@ export type StoreServices = Pick<Services, 'storage' | 'notifications' | 'calend
 
 /** Sets `changedSinceBackupAt` if this is the first record change since the last backup. */
 function recordChangeTime({ before, after }: Commit, now: number): Database {
-  const hasRecordChange = COLLECTION_NAMES.some(
-    (name) => name !== 'settings' && before[name] !== after[name],
-  );
-  if (!hasRecordChange || after.settings.changedSinceBackupAt) return after;
+  if (!haveRecordsChanged(before, after) || after.settings.changedSinceBackupAt) return after;
   const changedSinceBackupAt = new Date(now).toISOString();
   return { ...after, settings: { ...after.settings, changedSinceBackupAt } };
 }

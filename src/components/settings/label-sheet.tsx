@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
-import { OVERLAY_ANIMATION_MS, useOverlay } from '@/components/ui/overlay';
+import { useOverlay } from '@/components/ui/overlay';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField, type TextFieldHandle } from '@/components/ui/text-field';
 import type { Label, LabelCollectionName } from '@/domain/label';
@@ -13,9 +13,6 @@ import { useAppState } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
 
 import { LABEL_TEXTS } from './label-texts';
-
-/** The sheet is measured, then slides in. An earlier focus would scroll to an off-screen field. */
-const FOCUS_DELAY_MS = 2 * OVERLAY_ANIMATION_MS;
 
 interface LabelSheetProps {
   collectionName: LabelCollectionName;
@@ -35,11 +32,6 @@ export function LabelSheet({ collectionName, label }: LabelSheetProps): ReactNod
   const { field, fieldState } = useController({ control, name: 'name' });
   const inputRef = useRef<TextFieldHandle>(null);
 
-  useEffect(() => {
-    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   const saveLabel = handleSubmit(async ({ name }) => {
     const operation = label
       ? renameLabel(collectionName, label.id, name)
@@ -51,6 +43,7 @@ export function LabelSheet({ collectionName, label }: LabelSheetProps): ReactNod
     <Sheet
       title={`${label ? 'Rename' : 'New'} ${LABEL_TEXTS[collectionName].singular}`}
       hasUnsavedText={field.value !== initialName}
+      onOpen={() => inputRef.current?.focus()}
       footer={<Button label="Save" onPress={saveLabel} />}
     >
       <TextField

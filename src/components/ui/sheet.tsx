@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetFooterProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 import Animated, { Extrapolation, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,10 +22,14 @@ import { useDialogs } from './use-dialogs';
 const ANIMATION_CONFIG = { duration: OVERLAY_ANIMATION_MS };
 const FOCUSED_FIELD_TOP_MARGIN = 40;
 
+interface SheetParts {
+  footer: ReactNode;
+  setFooterHeight: (height: number) => void;
+  dismiss: () => void;
+}
+
 /** `BottomSheet` takes components, not elements, so its backdrop and footer read this context. */
-const [SheetContext, useSheet] = createRequiredContext<{ footer: ReactNode; dismiss: () => void }>(
-  'SheetContext',
-);
+const [SheetContext, useSheet] = createRequiredContext<SheetParts>('SheetContext');
 
 function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactNode {
   const { tw } = useTheme();
@@ -42,11 +46,16 @@ function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): Reac
 
 function SheetFooter(props: BottomSheetFooterProps): ReactNode {
   const { tw } = useTheme();
-  const { footer } = useSheet();
+  const { footer, setFooterHeight } = useSheet();
   const paddingBottom = useBottomMargin();
   return (
     <BottomSheetFooter {...props}>
-      <View style={[tw`gap-1 bg-surface px-4 pt-2`, { paddingBottom }]}>{footer}</View>
+      <View
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        style={[tw`gap-1 bg-surface px-4 pt-2`, { paddingBottom }]}
+      >
+        {footer}
+      </View>
     </BottomSheetFooter>
   );
 }
@@ -58,22 +67,21 @@ interface SheetProps {
   footer?: ReactNode;
   /** While true, the sheet asks before it is dismissed. */
   hasUnsavedText?: boolean;
+  /** Called when the opening animation ends, which is the time to focus a field. */
+  onOpen?: () => void;
   children: ReactNode;
 }
 
 /** The root of an element passed to `useOpenOverlay`. */
-export function Sheet({
-  title,
-  subtitle,
-  footer,
-  hasUnsavedText,
-  children,
-}: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  const { title, subtitle, footer, hasUnsavedText, onOpen, children } = props;
   const { tw } = useTheme();
   const { top } = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
   const { close, isClosing, isTopmost } = useOverlay();
   const { confirmDiscard } = useDialogs();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const hasOpened = useRef(false);
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
@@ -81,6 +89,12 @@ export function Sheet({
   function dismiss(): void {
     if (!hasUnsavedText) return close();
     void confirmDiscard().then((shouldDiscard) => shouldDiscard && close());
+  }
+
+  function handleIndexChange(index: number): void {
+    if (index < 0 || hasOpened.current) return;
+    hasOpened.current = true;
+    onOpen?.();
   }
 
   /** The keyboard shortens a tall sheet, which can push the focused field out of view. */
@@ -100,7 +114,7 @@ export function Sheet({
   }, [isClosing]);
 
   return (
-    <SheetContext value={{ footer, dismiss }}>
+    <SheetContext value={{ footer, setFooterHeight, dismiss }}>
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -108,6 +122,7 @@ export function Sheet({
         animationConfigs={ANIMATION_CONFIG}
         enablePanDownToClose={!hasUnsavedText}
         keyboardBlurBehavior="restore"
+        onChange={handleIndexChange}
         onClose={close}
         backdropComponent={SheetBackdrop}
         footerComponent={footer ? SheetFooter : undefined}
@@ -116,7 +131,6 @@ export function Sheet({
       >
         <BottomSheetScrollView
           ref={scrollRef}
-          enableFooterMarginAdjustment={Boolean(footer)}
           keyboardShouldPersistTaps="handled"
           onLayout={revealFocusedField}
         >
@@ -125,7 +139,10 @@ export function Sheet({
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={dismiss}
-            style={[tw`gap-4 px-4`, { paddingBottom: footer ? 8 : bottomMargin + 4 }]}
+            style={[
+              tw`gap-4 px-4`,
+              { paddingBottom: footer ? footerHeight + 8 : bottomMargin + 4 },
+            ]}
           >
             <View>
               <Text role="heading" variant="heading">

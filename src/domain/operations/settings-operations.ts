@@ -1,4 +1,4 @@
-import type { Database } from '@/domain/database';
+import { haveRecordsChanged, type Database } from '@/domain/database';
 import type { Settings } from '@/domain/settings';
 
 import type { Operation } from './operation';
@@ -17,10 +17,7 @@ export function updateSettings(fields: Partial<Preferences>): Operation {
 export function recordBackup(backedUp: Database): Operation {
   return (database, { now }) => {
     const lastBackupAt = new Date(now).toISOString();
-    const hasLaterChange = (Object.keys(database) as (keyof Database)[]).some(
-      (name) => name !== 'settings' && database[name] !== backedUp[name],
-    );
-    const changedSinceBackupAt = hasLaterChange ? lastBackupAt : undefined;
+    const changedSinceBackupAt = haveRecordsChanged(backedUp, database) ? lastBackupAt : undefined;
     return withSettings(database, { lastBackupAt, changedSinceBackupAt });
   };
 }
