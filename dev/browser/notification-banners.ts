@@ -19,7 +19,8 @@ export function startNotificationBanners(notifications: FakeNotifications): void
         { label: 'Done', onPress: () => notifications.respond(request, 'done') },
         { label: 'Snooze', onPress: () => notifications.respond(request, 'snooze') },
       ];
-      showSystemBanner(request.occurrence ? [body, ...actions] : [body], BANNER_DURATION_MS);
+      const buttons = [body, ...(request.occurrence ? actions : []), { label: 'Dismiss' }];
+      showSystemBanner(buttons, BANNER_DURATION_MS);
     }
   }, DELIVERY_INTERVAL_MS);
 }

@@ -3,7 +3,7 @@ interface BannerButton {
   onPress?: () => void;
 }
 
-/** Shows a banner above the app until a button is pressed. The first button is the banner's body. */
+/** Shows a banner in place of any earlier one, until a press. The first button is its body. */
 export function showSystemBanner(buttons: readonly BannerButton[], durationMs: number): void {
   const banner = document.createElement('div');
   for (const { label, onPress } of buttons) {

@@ -44,6 +44,11 @@
       div:has(+ input[role='switch']) {
         background-color: #fff !important;
       }
+      /* As on a phone, a covered screen keeps its size. At size 0, a list renders all its rows. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* react-native-safe-area-context reads the insets from this element's padding. */
       body > [style*='safe-area-inset-top'] {
         padding: 47px 0 34px !important;
@@ -54,8 +59,6 @@
         position: fixed;
         inset: 8px 8px auto;
         z-index: 10000;
-        display: grid;
-        gap: 8px;
       }
       #system-banners > div {
         display: flex;
@@ -63,6 +66,9 @@
         border-radius: 18px;
         background: #303033;
         box-shadow: 0 6px 24px rgb(0 0 0 / 35%);
+      }
+      #system-banners > div:not(:last-child) {
+        display: none;
       }
       #system-banners button {
         flex: 1;
