@@ -26,7 +26,7 @@ async function pressFromLeads(page: Page, ...names: (string | RegExp)[]): Promis
 async function searchLeads(page: Page, query: string): Promise<void> {
   await openTab(page, 'Leads');
   await fillField(page, 'Search leads', query);
-  await findText(page, /^[\d,]+ of [\d,]+ leads ·/).waitFor();
+  await findText(page, /^[\d,]+ of [\d,]+ leads$/).waitFor();
 }
 
 async function fillLeadForm(page: Page, values: Record<string, string>): Promise<void> {

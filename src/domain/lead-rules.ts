@@ -2,8 +2,8 @@ import { getDigits } from './phone';
 
 /** Applies to `firstName`, `lastName` and `company`. */
 export const MAX_NAME_LENGTH = 200;
-export const MAX_EMAIL_LENGTH = 254;
-export const MAX_PHONE_LENGTH = 60;
+const MAX_EMAIL_LENGTH = 254;
+const MAX_PHONE_LENGTH = 60;
 export const MAX_ESTIMATED_VALUE = 999_999_999.99;
 
 const MIN_PHONE_DIGIT_COUNT = 5;

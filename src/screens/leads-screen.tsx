@@ -19,12 +19,13 @@ import type { LeadSort } from '@/domain/lead-sort';
 import { useAppState } from '@/hooks/use-app-state';
 import { useLeadList } from '@/hooks/use-lead-list';
 import type { TabParameters } from '@/navigation/routes';
+import { useIsTextLarge } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
 function formatSummary(shownCount: number, totalCount: number, sort: LeadSort): string {
   const total = formatCount(totalCount, 'lead');
-  const count = shownCount === totalCount ? total : `${formatInteger(shownCount)} of ${total}`;
-  return `${count} · by ${SORT_DETAILS[sort].label.toLowerCase()}`;
+  if (shownCount < totalCount) return `${formatInteger(shownCount)} of ${total}`;
+  return `${total} · by ${SORT_DETAILS[sort].label.toLowerCase()}`;
 }
 
 function NoLeadsScreen(): ReactNode {
@@ -45,6 +46,7 @@ function NoMatches({ onClear }: { onClear: () => void }): ReactNode {
 
 function LeadListScreen({ totalCount }: { totalCount: number }): ReactNode {
   const { tw } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { params } = useRoute<RouteProp<TabParameters, 'Leads'>>();
   const [sort, setSort] = useState<LeadSort>('follow-up');
   const [isGrouped, setIsGrouped] = useState(false);
@@ -72,7 +74,7 @@ function LeadListScreen({ totalCount }: { totalCount: number }): ReactNode {
       <View style={tw`px-4 pb-2`}>
         <SearchField
           label="Search leads"
-          placeholder="Search name, phone, notes…"
+          placeholder={isTextLarge ? 'Search' : 'Search name, phone, notes…'}
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { withoutRecords, withRecords } from '@/domain/database';
 import type { Lead } from '@/domain/lead';

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLead, buildReminder } from '@test/support/builders';
 import { renderEditLeadForm, renderNewLeadForm } from '@test/support/lead-screens';
@@ -171,6 +171,23 @@ describe('editing', () => {
     await app.type('Phone', '+44 7700 900123');
 
     expect(screen.queryByText(/this number/)).toBeNull();
+  });
+
+  it('cannot save a lead that was deleted from a notification', async () => {
+    const lead = buildLead();
+    const app = await renderEditLeadForm({
+      data: { leads: [lead], reminders: [buildReminder(lead)] },
+      prepare: ({ notifications }) => (notifications.permission = 'granted'),
+    });
+    const { notifications } = app.services;
+    await act(() => notifications.respond(notifications.pending[0]));
+    await waitUntilSettled();
+
+    await app.press('Delete lead');
+    await app.press('Delete');
+
+    expect(screen.getByText('This lead was deleted')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save lead' })).toBeNull();
   });
 });
 

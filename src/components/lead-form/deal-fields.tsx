@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Field, FieldRow } from '@/components/ui/field';
@@ -11,6 +11,7 @@ import { LEAD_STATUSES, PRIORITIES, PRIORITY_NAMES, STATUS_NAMES } from '@/domai
 import type { LeadFormValues } from '@/domain/lead-form';
 import { cleanText, normalizeDigits } from '@/domain/text';
 import { useMoneyFormatter } from '@/hooks/use-formatters';
+import { useIsWindowNarrow } from '@/hooks/use-is-window-narrow';
 
 import { FormTextField } from './form-text-field';
 import { LabelField } from './label-field';
@@ -32,6 +33,8 @@ export function DealFields(): ReactNode {
     name: 'categoryName',
   });
   const currencySymbol = useCurrencySymbol();
+  // Half of a narrow window cannot show the largest value.
+  const Row = useIsWindowNarrow() ? Fragment : FieldRow;
   return (
     <>
       <SectionHeader title="Deal" />
@@ -43,7 +46,7 @@ export function DealFields(): ReactNode {
           onChange={priority.onChange}
         />
       </Field>
-      <FieldRow>
+      <Row>
         <FormTextField
           name="estimatedValue"
           label="Estimated value"
@@ -56,8 +59,8 @@ export function DealFields(): ReactNode {
           value={status.value}
           onChange={status.onChange}
         />
-      </FieldRow>
-      <FieldRow>
+      </Row>
+      <Row>
         <LabelField
           value={source.value}
           onChange={source.onChange}
@@ -72,7 +75,7 @@ export function DealFields(): ReactNode {
           collectionName="categories"
           example="Buyers"
         />
-      </FieldRow>
+      </Row>
     </>
   );
 }

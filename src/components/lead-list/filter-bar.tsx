@@ -84,7 +84,7 @@ export function FilterBar(props: FilterBarProps): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={tw`gap-1.5 px-4`}
+        contentContainerStyle={tw`gap-2 px-4`}
       >
         <FilterChip
           title="Status"

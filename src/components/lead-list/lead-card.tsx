@@ -12,7 +12,6 @@ import { Touchable } from '@/components/ui/touchable';
 import {
   getDisplayName,
   getSecondaryName,
-  isOpenStatus,
   PRIORITY_NAMES,
   STATUS_NAMES,
   type Lead,
@@ -20,6 +19,7 @@ import {
 } from '@/domain/lead';
 import { useNow } from '@/hooks/use-app-state';
 import { useDateFormatter, useMoneyFormatter } from '@/hooks/use-formatters';
+import { useIsWindowNarrow } from '@/hooks/use-is-window-narrow';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 import type { ColorName } from '@/theme/colors';
 import { useIsTextLarge } from '@/theme/layout';
@@ -43,13 +43,12 @@ interface FollowUpSummary {
   isOverdue: boolean;
 }
 
-/** Returns undefined for a closed lead with no follow-up. */
-function useFollowUpSummary({ lead, dueTime }: LeadCardProps): FollowUpSummary | undefined {
+function useFollowUpSummary(dueTime: number | undefined): FollowUpSummary {
   const { formatDate, formatDayAndTime } = useDateFormatter();
   const now = useNow();
   if (dueTime === undefined) {
     const text = 'No follow-up';
-    return isOpenStatus(lead.status) ? { text, spokenText: text, isOverdue: false } : undefined;
+    return { text, spokenText: text, isOverdue: false };
   }
   const isWithinOneDay = Math.abs(differenceInCalendarDays(dueTime, now)) <= 1;
   const text = isWithinOneDay ? formatDayAndTime(dueTime, now) : formatDate(dueTime, now);
@@ -87,8 +86,9 @@ export function LeadCard({ lead, dueTime }: LeadCardProps): ReactNode {
   const { tw } = useTheme();
   const navigation = useAppNavigation();
   const isTextLarge = useIsTextLarge();
+  const isWindowNarrow = useIsWindowNarrow();
   const formatMoney = useMoneyFormatter();
-  const followUp = useFollowUpSummary({ lead, dueTime });
+  const followUp = useFollowUpSummary(dueTime);
   const name = getDisplayName(lead);
   const secondaryName = getSecondaryName(lead);
   const valueText = lead.estimatedValue === undefined ? '' : formatMoney(lead.estimatedValue);
@@ -98,13 +98,13 @@ export function LeadCard({ lead, dueTime }: LeadCardProps): ReactNode {
     STATUS_NAMES[lead.status],
     `${PRIORITY_NAMES[lead.priority]} priority`,
     valueText,
-    followUp?.spokenText,
+    followUp.spokenText,
   ]).join(', ');
 
   return (
     <Touchable label={label} onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}>
       <Card style={tw`flex-row gap-3 px-3.5 py-3`}>
-        {!isTextLarge && <LeadAvatar name={name} />}
+        {!isTextLarge && !isWindowNarrow && <LeadAvatar name={name} />}
         <View style={tw`flex-1 gap-2`}>
           <View
             style={isTextLarge ? tw`items-start gap-2` : tw`min-h-10 flex-row items-center gap-2`}
@@ -122,7 +122,7 @@ export function LeadCard({ lead, dueTime }: LeadCardProps): ReactNode {
             <StatusPill status={lead.status} />
           </View>
           <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
-            {followUp ? <FollowUpLabel {...followUp} /> : !isTextLarge && <View style={tw`grow`} />}
+            <FollowUpLabel {...followUp} />
             <View style={tw`shrink flex-row flex-wrap items-center gap-x-3`}>
               <PriorityLabel priority={lead.priority} />
               {valueText ? <Text variant="label">{valueText}</Text> : null}
