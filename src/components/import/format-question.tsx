@@ -11,6 +11,7 @@ import type { UnsettledColumn } from '@/formats/import/preview';
 import { describeUnsettledColumn, FORMAT_NAMES } from '@/formats/import/preview-messages';
 import { useNow } from '@/hooks/use-app-state';
 import { useDateFormatter, useMoneyFormatter } from '@/hooks/use-formatters';
+import { useIsTextLarge } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
 interface FormatQuestionProps {
@@ -21,6 +22,7 @@ interface FormatQuestionProps {
 /** Offers the two readings of a column whose cells do not settle its format. */
 export function FormatQuestion({ column, onChange }: FormatQuestionProps): ReactNode {
   const { tw } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const now = useNow();
   const { formatDate } = useDateFormatter();
   const formatMoney = useMoneyFormatter();
@@ -37,7 +39,7 @@ export function FormatQuestion({ column, onChange }: FormatQuestionProps): React
   return (
     <Card style={tw`gap-3`}>
       <View style={tw`flex-row gap-3`}>
-        <IconTile name="help" tone="warning" />
+        {!isTextLarge && <IconTile name="help" tone="warning" />}
         <View style={tw`flex-1`}>
           <Text variant="bodyStrong">Which is “{text}”?</Text>
           <Text variant="secondary" color="textSecondary">

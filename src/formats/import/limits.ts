@@ -6,7 +6,7 @@ export const MAX_MEGABYTE_COUNT = 20;
 export const MAX_BYTE_COUNT = MAX_MEGABYTE_COUNT * 1024 * 1024;
 export const MAX_ROW_COUNT = 20_000;
 /** Spreadsheet columns A to ZZ. */
-export const MAX_COLUMN_COUNT = 702;
+const MAX_COLUMN_COUNT = 702;
 /** The header is searched for in this many leading non-empty rows. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 

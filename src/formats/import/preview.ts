@@ -3,6 +3,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import type { ImportedLead } from '@/domain/imported-lead';
 import type { Lead } from '@/domain/lead';
 import { memoizeByReference } from '@/domain/memoize';
+import { getStageListener } from '@/domain/progress';
 import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
 import { CSV_COLUMNS, NOTE_SEPARATOR } from '@/formats/csv-export';
 
@@ -55,6 +56,7 @@ function isOwnExport(table: ImportTable): boolean {
 
 async function describeColumns(
   request: PreviewRequest,
+  onProgress: ProgressListener,
 ): Promise<{ columns: Column[]; unsettledColumns: UnsettledColumn[] }> {
   const { table, mapping, formatChoices, locale } = request;
   const defaultFormat = getDefaultFormat(locale);
@@ -67,6 +69,7 @@ async function describeColumns(
     const format = decision.isSettled ? decision.format : formatChoices[columnIndex];
     const column = { header, field, noteSeparator, format: { ...defaultFormat, ...format } };
     columns.push(column);
+    onProgress(columns.length / table.headers.length);
     if (!decision.isSettled) {
       unsettledColumns.push({ ...column, columnIndex, example: decision.example });
     }
@@ -79,9 +82,16 @@ export async function buildPreview(
   request: PreviewRequest,
   onProgress?: ProgressListener,
 ): Promise<ImportPreview> {
-  const { columns, unsettledColumns } = await describeColumns(request);
+  const { columns, unsettledColumns } = await describeColumns(
+    request,
+    getStageListener(onProgress, 0, 0.15),
+  );
   const index = new DuplicateIndex(request.locale.regionCode);
-  await mapInTimeSlices(request.existingLeads, (lead) => index.addLead(lead));
+  await mapInTimeSlices(
+    request.existingLeads,
+    (lead) => index.addLead(lead),
+    getStageListener(onProgress, 0.15, 0.25),
+  );
   const rows = await mapInTimeSlices(
     request.table.rows,
     (row): PreviewRow => {
@@ -90,7 +100,7 @@ export async function buildPreview(
       if (lead && !duplicate) index.addLead(lead, row.rowNumber);
       return { rowNumber: row.rowNumber, lead, problems, duplicate };
     },
-    onProgress,
+    getStageListener(onProgress, 0.25, 1),
   );
   return { rows, unsettledColumns };
 }

@@ -130,6 +130,7 @@ test.each([
   ['Value', '300k-400k'],
   ['Follow-up', '31/02/2027'],
   ['Follow-up', '15 January'],
+  ['Follow-up', '46480'],
   ['Follow-up', '2027-01-15 10:00 EST'],
   ['Status', 'Ask Bo'],
   ['Priority', '1'],

@@ -58,6 +58,15 @@ test('a full name that repeats the name columns adds no note', async () => {
   expect(lead).toMatchObject({ firstName: 'Mary Ann', lastName: 'Evans', notes: [] });
 });
 
+test.each([
+  ['2020-01-15', 'createdAt'],
+  ['2099-01-15', 'nextFollowUpAt'],
+])('a bare "Date" column with %s fills %s', async (date, field) => {
+  const [lead] = await readLeads(`Name,Date\nMara,${date}`);
+
+  expect(lead).toHaveProperty(field);
+});
+
 test('a file without a header is mapped by content and keeps its first row', async () => {
   const leads = await readLeads('Mara Lind,07700 900123,mara@example.com\nBo Ek,07700 900124,');
 

@@ -69,6 +69,7 @@ const RESAVED_FILES: Record<string, string | Uint8Array> = {
   'a repeated header': Papa.unparse([HEADER, ROWS[0], HEADER, ROWS[1]]),
   'reversed columns': Papa.unparse(TABLE.map((row) => row.toReversed())),
   'padded cells': Papa.unparse(TABLE.map((row) => row.map((cell) => ` ${cell}\u00a0`))),
+  'a space before each quote': TABLE.map((row) => `"${row.join('"; "')}"`).join('\n'),
   'upper-case headers': Papa.unparse([HEADER.map((header) => header.toUpperCase()), ...ROWS]),
   'accented headers': CLEAN_FILE.replace('Phone', 'Téléphone'),
   'a unit in a header': CLEAN_FILE.replace('Value', 'Value (£)'),

@@ -54,6 +54,12 @@ test('a 2.1 quoted-printable value is decoded across its soft line break', async
   expect(lead).toMatchObject({ firstName: 'Zoë', lastName: 'Müller' });
 });
 
+test('a soft line break may be followed by spaces', async () => {
+  const lead = await readCard('2.1', 'FN;ENCODING=QUOTED-PRINTABLE:Zo=  ', '=C3=AB');
+
+  expect(lead.firstName).toBe('Zoë');
+});
+
 test('a 2.1 value is decoded in its own charset, with line breaks and backslashes', async () => {
   const lead = await readCard(
     '2.1',

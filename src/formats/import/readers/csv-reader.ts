@@ -12,12 +12,12 @@ import { isFilled, type ImportTable, type TableRow } from '@/formats/import/tabl
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 65_536;
-/** The form `="0123"` makes Excel keep a leading zero. */
-const TEXT_FORMULA = /^="([^"]*)"$/;
+/** Quotes that the parser keeps: after a space, and in `="0123"`, which protects a leading zero. */
+const QUOTED_TEXT = /^(?:=| +)"([^"]*)"$/;
 
 function createRow(cells: string[], rowNumber: number): TableRow {
   const unwrapCell = (cell: string): string =>
-    unescapeCell(cell.startsWith('=') ? cell.replace(TEXT_FORMULA, '$1') : cell);
+    unescapeCell(cell.endsWith('"') ? cell.replace(QUOTED_TEXT, '$1') : cell);
   return { rowNumber, cells: cells.map(unwrapCell) };
 }
 

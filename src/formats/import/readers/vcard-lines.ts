@@ -11,8 +11,9 @@ function joinSoftLineBreaks(lines: readonly string[]): string[] {
   const joinedLines: string[] = [];
   let parts: string[] = [];
   for (const line of lines) {
-    if (line.endsWith('=') && (parts.length > 0 || QUOTED_PRINTABLE_LINE.test(line))) {
-      parts.push(line.slice(0, -1));
+    const trimmedLine = line.trimEnd();
+    if (trimmedLine.endsWith('=') && (parts.length > 0 || QUOTED_PRINTABLE_LINE.test(line))) {
+      parts.push(trimmedLine.slice(0, -1));
     } else {
       joinedLines.push(parts.join('') + line);
       parts = [];

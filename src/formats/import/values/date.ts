@@ -8,6 +8,8 @@ export type DateFormat = 'dayFirst' | 'monthFirst';
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2999;
 const MONTH_COUNT = 12;
+/** Not converted: the count starts in 1900 or in 1904, depending on the workbook. */
+const SPREADSHEET_DAY_NUMBER = /^\d{5}(?:[.,]\d+)?$/;
 
 function getOrderEvidence({ numbers, isOrderOpen }: DateParts): FormatEvidence<DateFormat> {
   const [first, second] = numbers;
@@ -47,6 +49,9 @@ export function getDateEvidence(text: string): FormatEvidence<DateFormat> {
  * A time without a zone is local, and a date without a time gets the local `defaultHour`.
  */
 export function parseDate(text: string, format: DateFormat, defaultHour: number): Reading<string> {
+  if (SPREADSHEET_DAY_NUMBER.test(text)) {
+    return { problem: 'is a number, not a date. Format that column as dates in the spreadsheet' };
+  }
   const parts = splitDate(text);
   const time = parts ? getTime(parts, format, defaultHour) : NaN;
   if (Number.isNaN(time)) return { problem: 'isn’t a whole date, such as 2027-04-23' };
