@@ -15,6 +15,7 @@ import { getLastContactsByLeadId } from '@/domain/last-contact';
 import type { Lead } from '@/domain/lead';
 import { useDatabase, useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
+import { useIsTextLarge } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
 interface TimeRowProps {
@@ -29,9 +30,10 @@ function TimeRow({ label, time, isOverdue, children }: TimeRowProps): ReactNode 
   const { tw } = useTheme();
   const formatter = useDateFormatter();
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={tw`flex-row flex-wrap items-center justify-between gap-2 px-4 py-3`}>
-      <View accessible style={tw`max-w-full`}>
+    <View style={tw.style('gap-2 px-4 py-3', !isTextLarge && 'flex-row items-center')}>
+      <View accessible style={!isTextLarge && tw`flex-1`}>
         <Text variant="secondary" color="textSecondary">
           {isOverdue ? `${label} · overdue` : label}
         </Text>

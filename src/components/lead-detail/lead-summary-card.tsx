@@ -14,6 +14,7 @@ import { getLabelName } from '@/domain/label';
 import { getDisplayName, getSecondaryName, PRIORITY_NAMES, type Lead } from '@/domain/lead';
 import { useDatabase } from '@/hooks/use-app-state';
 import { useMoneyFormatter } from '@/hooks/use-formatters';
+import { useIsTextLarge } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
 const CONTACT_BUTTONS: { channel: LinkChannel; icon: IconName }[] = [
@@ -37,13 +38,14 @@ export function LeadSummaryCard({ lead }: { lead: Lead }): ReactNode {
   const { sources, categories } = useDatabase();
   const formatMoney = useMoneyFormatter();
   const startContact = useStartContact();
+  const isTextLarge = useIsTextLarge();
   const name = getDisplayName(lead);
   const value = lead.estimatedValue === undefined ? undefined : formatMoney(lead.estimatedValue);
 
   return (
     <Card style={tw`gap-3`}>
       <View style={tw`flex-row items-center gap-3`}>
-        <LeadAvatar name={name} size={52} />
+        {!isTextLarge && <LeadAvatar name={name} size={52} />}
         <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5`}>
           <View style={tw`max-w-full`}>
             <Text selectable role="heading" variant="heading">

@@ -87,7 +87,7 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
   }
 
   return (
-    <View style={tw`flex-row items-center gap-2.5 bg-surface pl-3.5 pr-1`}>
+    <View style={tw`flex-row items-center gap-2 bg-surface pl-3 pr-0.5`}>
       <LeadingControl item={item} isOverdue={isOverdue} />
       <Touchable
         label={compact([title, isOverdue && 'overdue', dueText, hasSummary && summary]).join(', ')}
@@ -119,7 +119,7 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
           )}
         </View>
       </Touchable>
-      <View style={tw.style('-ml-2.5', !isTextLarge && 'flex-row')}>
+      <View style={tw.style('-ml-3', !isTextLarge && 'flex-row')}>
         <IconButton
           variant="plain"
           icon="time-outline"

@@ -50,7 +50,7 @@ export function StackHeader({ title, backKind = 'back', children }: StackHeaderP
   const sideWidth = Math.max(1, Children.toArray(children).length) * BUTTON_WIDTH_WITH_GAP;
   return (
     <View style={tw`flex-row items-center px-4 pb-3 pt-2`}>
-      <View style={[tw`min-w-13 shrink`, { width: sideWidth }]}>
+      <View style={[tw`min-w-11`, { width: sideWidth, flexShrink: 1000 }]}>
         <IconButton
           icon={backKind === 'cancel' ? 'close' : 'arrow-back'}
           label={backKind === 'cancel' ? 'Cancel' : 'Back'}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
 
@@ -9,8 +9,9 @@ interface ProgressBarProps {
   fraction: number;
 }
 
+/** The spinner is animated natively, so it keeps moving while a parser blocks JavaScript. */
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -20,9 +21,12 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={tw`h-2.5 overflow-hidden rounded-full bg-track`}
+      style={tw`flex-row items-center gap-3`}
     >
-      <View style={[tw`h-full rounded-full bg-primary`, { width: `${percent}%` }]} />
+      <View style={tw`h-2.5 flex-1 overflow-hidden rounded-full bg-track`}>
+        <View style={[tw`h-full rounded-full bg-primary`, { width: `${percent}%` }]} />
+      </View>
+      <ActivityIndicator aria-hidden color={colors.primary} />
     </View>
   );
 }

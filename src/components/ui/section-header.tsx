@@ -39,7 +39,7 @@ export function SectionHeader({
           onPress={action.onPress}
           style={tw`-my-2.5 min-h-11 min-w-11 justify-center`}
         >
-          <Text variant="label" color="primary" style={tw`text-right`}>
+          <Text variant="label" color="primary" maxFontSizeMultiplier={1.5} style={tw`text-right`}>
             {action.label}
           </Text>
         </Touchable>
