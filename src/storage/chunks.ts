@@ -2,7 +2,7 @@ import { fitsByteCount } from '@/domain/byte-count';
 import type { Partition } from '@/domain/collection';
 
 /** Android cannot read a value above about 2 MB, and above 1 MB on some phones. */
-export const MAX_CHUNK_BYTE_COUNT = 256 * 1024;
+const MAX_CHUNK_BYTE_COUNT = 256 * 1024;
 
 /** Serializes `records`, in order, as JSON arrays of at most `MAX_CHUNK_BYTE_COUNT` bytes. */
 export function serializeChunks(records: Partition<object>): string[] {

@@ -3,12 +3,12 @@ import { withRecords } from '@/domain/database';
 import { findLabelByName, LABEL_FIELDS, type LabelCollectionName } from '@/domain/label';
 
 import type { Operation } from './operation';
-import { resolveLabel } from './resolve-label';
+import { resolveLabels } from './resolve-labels';
 
 /** Changes nothing if a label called `name` exists. */
 export function addLabel(collectionName: LabelCollectionName, name: string): Operation {
   return (database, context) => {
-    const { labels } = resolveLabel(database[collectionName], name, context);
+    const { labels } = resolveLabels(database[collectionName], [name], context);
     return labels === database[collectionName]
       ? database
       : { ...database, [collectionName]: labels };

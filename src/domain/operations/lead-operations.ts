@@ -12,7 +12,7 @@ import {
   withoutReminder,
   withReminder,
 } from './reminder-operations';
-import { resolveLabel } from './resolve-label';
+import { resolveLabels } from './resolve-labels';
 import { changeStatus } from './status-operations';
 
 type SystemField = 'id' | 'sourceId' | 'categoryId' | 'createdAt' | 'updatedAt' | 'statusChangedAt';
@@ -52,11 +52,15 @@ function withLeadFields(
     categoryName: getLabelName(database.categories, lead.categoryId),
     ...fields,
   };
-  const source = resolveLabel(database.sources, sourceName, context);
-  const category = resolveLabel(database.categories, categoryName, context);
+  const source = resolveLabels(database.sources, [sourceName], context);
+  const category = resolveLabels(database.categories, [categoryName], context);
   return withRecords(
     { ...database, sources: source.labels, categories: category.labels },
-    { leads: [{ ...lead, ...leadFields, sourceId: source.labelId, categoryId: category.labelId }] },
+    {
+      leads: [
+        { ...lead, ...leadFields, sourceId: source.labelIds[0], categoryId: category.labelIds[0] },
+      ],
+    },
   );
 }
 

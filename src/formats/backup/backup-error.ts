@@ -1,11 +1,9 @@
-import truncate from 'lodash/truncate';
 import type { z } from 'zod';
 
 import { formatCount } from '@/domain/count-format';
+import { quoteValue } from '@/formats/quote';
 
 import type { ListName } from './backup-schema';
-
-const MAX_QUOTED_LENGTH = 40;
 
 const RECORD_NAMES: Record<ListName, string> = {
   sources: 'Source',
@@ -58,11 +56,6 @@ export class BackupError extends Error {
   ) {
     super(message);
   }
-}
-
-export function quoteValue(value: unknown): string {
-  if (typeof value === 'object') return 'a list or group of values';
-  return `“${truncate(String(value), { length: MAX_QUOTED_LENGTH, omission: '…' })}”`;
 }
 
 /** Returns "Lead 3" for `index` 2 of `leads`. */

@@ -15,8 +15,9 @@ import { getLabelKey, type Label, type LabelCollectionName } from '@/domain/labe
 import type { Lead } from '@/domain/lead';
 import { hasRequiredName } from '@/domain/lead-rules';
 import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
+import { quoteValue } from '@/formats/quote';
 
-import { BackupError, describeRecord, describeSchemaError, quoteValue } from './backup-error';
+import { BackupError, describeRecord, describeSchemaError } from './backup-error';
 import { RECORD_SCHEMAS, type BackupDocument, type ListName } from './backup-schema';
 
 const BATCH_RECORD_COUNT = 500;

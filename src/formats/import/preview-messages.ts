@@ -1,7 +1,8 @@
+import { quoteValue } from '@/formats/quote';
+
 import type { ColumnFormat } from './column-format';
 import type { DuplicateMatch } from './duplicate-index';
 import type { UnsettledColumn } from './preview';
-import { quoteCell } from './row-reader';
 import type { ImportTable } from './table';
 
 export const FORMAT_NAMES: Record<ColumnFormat[keyof ColumnFormat], string> = {
@@ -25,5 +26,5 @@ export function describeUnsettledColumn({ header, example }: UnsettledColumn): s
     example.kind === 'date'
       ? 'whether the day or the month comes first'
       : 'whether the separator marks thousands or decimals';
-  return `The column ${quoteCell(header)} doesn’t show ${question}.`;
+  return `The column ${quoteValue(header)} doesn’t show ${question}.`;
 }

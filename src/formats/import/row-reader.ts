@@ -1,7 +1,6 @@
-import truncate from 'lodash/truncate';
-
 import type { ImportedLead } from '@/domain/imported-lead';
-import { cleanMultilineText, cleanText } from '@/domain/text';
+import { cleanMultilineText } from '@/domain/text';
+import { quoteValue } from '@/formats/quote';
 
 import { parseCell, type FieldValues } from './cell-parsers';
 import type { ColumnFormat } from './column-format';
@@ -33,12 +32,7 @@ interface RowContent {
   problems: string[];
 }
 
-const MAX_QUOTED_LENGTH = 40;
 const REPLACEMENT_CHARACTER = '\ufffd';
-
-export function quoteCell(cell: Cell): string {
-  return `“${truncate(cleanText(String(cell)), { length: MAX_QUOTED_LENGTH, omission: '…' })}”`;
-}
 
 function addDetail(content: RowContent, header: string, cell: Cell): void {
   const text = cleanMultilineText(String(cell));
@@ -53,7 +47,7 @@ function addValue<Field extends keyof FieldValues>(
 ): void {
   const reading = parseCell(field, cell, format);
   if ('problem' in reading) {
-    content.problems.push(`${header} ${quoteCell(cell)} ${reading.problem}.`);
+    content.problems.push(`${header} ${quoteValue(cell)} ${reading.problem}.`);
     addDetail(content, header, cell);
     return;
   }
@@ -65,7 +59,7 @@ function addCell(content: RowContent, column: Column, cell: Cell): void {
   const { field, header, noteSeparator } = column;
   if (field === 'ignored') return;
   if (String(cell).includes(REPLACEMENT_CHARACTER)) {
-    content.problems.push(`${header} ${quoteCell(cell)} has an unreadable character.`);
+    content.problems.push(`${header} ${quoteValue(cell)} has an unreadable character.`);
   }
   if (field === 'notes') {
     const text = cleanMultilineText(String(cell));
@@ -87,7 +81,9 @@ export function readRow(row: TableRow, columns: readonly Column[]): RowResult {
   });
 
   if (isTotalRow(content.values) || isRemarkRow(row, columns.length)) {
-    return { problems: [`Skipped: ${quoteCell(row.cells.find(isFilled) ?? '')} isn’t a contact.`] };
+    return {
+      problems: [`Skipped: ${quoteValue(row.cells.find(isFilled) ?? '')} isn’t a contact.`],
+    };
   }
   const name = getLeadName(content.values);
   if (!name) {

@@ -5,7 +5,7 @@ import { showToast } from '@/components/ui/toast';
 import { useDialogs } from '@/components/ui/use-dialogs';
 import { formatCount } from '@/domain/count-format';
 import { memoizeByReference } from '@/domain/memoize';
-import { countImportedLeads, undoImport } from '@/domain/operations/import-operations';
+import { countImportedLeads, undoImport } from '@/domain/operations/undo-import';
 import type { Commit } from '@/domain/operations/operation';
 import { useStore } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';

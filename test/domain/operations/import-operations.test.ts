@@ -1,7 +1,8 @@
 import { getDataSet, withRecords, type Database } from '@/domain/database';
 import type { ImportedLead } from '@/domain/imported-lead';
 import type { Lead } from '@/domain/lead';
-import { countImportedLeads, importLeads, undoImport } from '@/domain/operations/import-operations';
+import { importLeads } from '@/domain/operations/import-operations';
+import { countImportedLeads, undoImport } from '@/domain/operations/undo-import';
 import { deleteLeads, saveLead } from '@/domain/operations/lead-operations';
 import { addNote, deleteNote } from '@/domain/operations/note-operations';
 import type { Operation } from '@/domain/operations/operation';
