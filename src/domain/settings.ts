@@ -11,8 +11,7 @@ export interface Settings {
   /** Valid on this phone only. */
   calendarId?: string;
   schemaVersion: number;
-  /** Absent means `system`. */
-  appearance?: Appearance;
+  appearance: Appearance;
   lastBackupAt?: string;
   /** The time of the oldest record change that no backup holds. */
   changedSinceBackupAt?: string;
@@ -20,5 +19,5 @@ export interface Settings {
 }
 
 export function createDefaultSettings(currency: string): Settings {
-  return { currency, defaultOffsetMin: 15, schemaVersion: SCHEMA_VERSION };
+  return { currency, defaultOffsetMin: 15, appearance: 'system', schemaVersion: SCHEMA_VERSION };
 }

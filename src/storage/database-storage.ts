@@ -68,6 +68,8 @@ export class DatabaseStorage {
     now: number,
     onProgress?: ProgressListener,
   ): Promise<void> {
+    // A read error at the start may have been temporary, and the data intact.
+    this.manifest ??= await readManifest(this.storage).catch(() => null);
     const options = { baseKeys: createEmptyChunkKeys(), createId: this.createId, onProgress };
     const chunkKeys = await writeChunks(this.storage, listChangedPartitions(database), options);
     const replacedAt = new Date(now).toISOString();

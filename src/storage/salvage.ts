@@ -1,3 +1,4 @@
+import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Activity } from '@/domain/activity';
@@ -19,7 +20,8 @@ async function salvageRecords<T>(storage: KeyValueStorage, name: CollectionName)
     ? manifest.chunkKeys[name].flat()
     : (await storage.getAllKeys()).filter((key) => isChunkKeyOf(name, key));
   const chunks = await Promise.all(keys.map((key) => readChunk<T>(storage, key).catch(() => [])));
-  return uniqBy(chunks.flat(), 'id');
+  // Chunks that a manifest would have excluded can hold earlier versions of a record.
+  return uniqBy(orderBy(chunks.flat(), 'updatedAt', 'desc'), 'id');
 }
 
 async function salvageLabels(storage: KeyValueStorage, name: CollectionName): Promise<Label[]> {

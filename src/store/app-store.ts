@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
-import { haveRecordsChanged, type Database, type DataSet } from '@/domain/database';
+import { createDatabase, haveRecordsChanged, type Database, type DataSet } from '@/domain/database';
 import type { Commit, Operation, OperationContext } from '@/domain/operations/operation';
 import { createDefaultSettings, type Settings } from '@/domain/settings';
 import type { ProgressListener } from '@/domain/time-slicing';
@@ -38,10 +38,9 @@ export class AppStore {
   constructor(private readonly services: StoreServices) {
     this.state = createStateStore(services.system.getLocale());
     this.storage = new DatabaseStorage(services.storage, () => services.system.createId());
-    this.notifications = new NotificationSync(this.state, services.notifications);
-    this.calendar = new CalendarSync(this.state, services.calendar, (operation) =>
-      this.commit(operation),
-    );
+    const commit = (operation: Operation): Promise<Commit> => this.commit(operation);
+    this.notifications = new NotificationSync(this.state, services.notifications, commit);
+    this.calendar = new CalendarSync(this.state, services.calendar, commit);
   }
 
   /** Loads the data and follows the clock and the foreground. Returns the stop function. */
@@ -86,7 +85,12 @@ export class AppStore {
   /** Like `commit`, but keeps the replaced data for 7 days and also works after a failed load. */
   replaceDatabase(operation: Operation, onProgress?: ProgressListener): Promise<Commit> {
     return this.queue.run(async () => {
-      const before = this.state.getState().database;
+      const { database, loadStatus } = this.state.getState();
+      // After a failed load, the readable reminders still name their calendar events.
+      const before =
+        loadStatus === 'ready'
+          ? database
+          : await this.readSalvageableData().then(createDatabase, () => database);
       const context = this.createContext();
       const after = operation(before, context);
       await this.storage.replaceDatabase(after, context.now, onProgress);
@@ -138,5 +142,6 @@ export class AppStore {
     if (!isEqual(locale, this.state.getState().locale)) this.state.setState({ locale });
     this.state.setState({ now: Date.now() });
     void this.notifications.syncNotifications();
+    this.calendar.retryFailedSteps();
   }
 }

@@ -12,7 +12,8 @@ import type { CalendarEvent, DeviceCalendar } from '@/services/calendar';
 const DURATIONS_MIN: Record<ReminderType, number> = { call: 15, meeting: 60, followup: 15 };
 
 export interface EventChanges {
-  removedEventIds: string[];
+  /** In their earlier version, which names the event. */
+  unlinkedReminders: Reminder[];
   outdatedReminders: ReminderKey[];
 }
 
@@ -58,9 +59,9 @@ function listAffectedReminders(database: Database, other: Database): Partition<R
 
 export function listEventChanges({ before, after }: Commit): EventChanges {
   return {
-    removedEventIds: listAffectedReminders(before, after)
-      .filter((reminder) => !findRecord(after.reminders, reminder)?.calendarEventId)
-      .flatMap((reminder) => reminder.calendarEventId ?? []),
+    unlinkedReminders: listAffectedReminders(before, after).filter(
+      (reminder) => !findRecord(after.reminders, reminder)?.calendarEventId,
+    ),
     outdatedReminders: listAffectedReminders(after, before).filter(
       (reminder) =>
         !isEqual(buildCalendarEvent(before, reminder), buildCalendarEvent(after, reminder)),

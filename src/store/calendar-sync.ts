@@ -9,14 +9,29 @@ import { TaskQueue } from './task-queue';
 
 export type CalendarProblem = 'no-permission' | 'no-calendar' | 'error';
 
+/** A step reads the current state when it runs, so it can be repeated at any time. */
+type Step = () => Promise<void>;
 type ProblemListener = (problem: CalendarProblem) => void;
 
+interface Failure {
+  step: Step;
+  error: unknown;
+}
+
 class NoWritableCalendarError extends Error {}
+
+/** Runs every step, even after a failure. */
+async function runSteps(steps: Step[]): Promise<Failure[]> {
+  const failures: Failure[] = [];
+  for (const step of steps) await step().catch((error: unknown) => failures.push({ step, error }));
+  return failures;
+}
 
 /** Keeps the phone's calendar in step with the reminders. No method rejects. */
 export class CalendarSync {
   private readonly problemListeners = new Set<ProblemListener>();
   private readonly queue = new TaskQueue();
+  private readonly failedSteps: Step[] = [];
 
   constructor(
     private readonly state: StateStore,
@@ -24,25 +39,32 @@ export class CalendarSync {
     private readonly commit: (operation: Operation) => Promise<Commit>,
   ) {}
 
-  /** Creates an event for each open reminder that has none. Returns the cause of a failure. */
+  /** Makes sure that each open reminder has an event. Returns the cause of a failure. */
   addEvents(reminders: readonly ReminderKey[]): Promise<CalendarProblem | undefined> {
     return this.queue.run(async () => {
       const permission = await this.service.requestPermission().catch(() => undefined);
       if (permission !== 'granted') return permission ? 'no-permission' : 'error';
-      return this.runSteps(reminders.map((reminder) => () => this.addEvent(reminder)));
+      const steps = reminders.map((reminder) => () => this.addEvent(reminder));
+      return this.findProblem(await runSteps(steps));
     });
   }
 
   handleCommit(commit: Commit): void {
-    const { removedEventIds, outdatedReminders } = listEventChanges(commit);
+    const { unlinkedReminders, outdatedReminders } = listEventChanges(commit);
     const steps = [
-      ...removedEventIds.map((eventId) => () => this.service.deleteEvent(eventId)),
+      ...unlinkedReminders.map(
+        (reminder) => () => this.deleteEvent(reminder, reminder.calendarEventId),
+      ),
       ...outdatedReminders.map((reminder) => () => this.updateEvent(reminder)),
     ];
     void this.queue.run(async () => {
-      const problem = await this.runSteps(steps);
+      const problem = await this.findProblem(await this.runRetriableSteps(steps));
       if (problem) this.problemListeners.forEach((listener) => listener(problem));
     });
+  }
+
+  retryFailedSteps(): void {
+    void this.queue.run(() => this.runRetriableSteps(this.failedSteps.splice(0)));
   }
 
   /** `listener` receives the cause when an existing event could not be updated or deleted. */
@@ -55,12 +77,15 @@ export class CalendarSync {
     return this.queue.waitUntilIdle();
   }
 
-  /** Runs every step, even after a failure, and returns the cause of the first failure. */
-  private async runSteps(steps: (() => Promise<void>)[]): Promise<CalendarProblem | undefined> {
-    const errors: unknown[] = [];
-    for (const step of steps) await step().catch((error: unknown) => errors.push(error));
-    if (errors.length === 0) return undefined;
-    if (errors[0] instanceof NoWritableCalendarError) return 'no-calendar';
+  private async runRetriableSteps(steps: Step[]): Promise<Failure[]> {
+    const failures = await runSteps(steps);
+    this.failedSteps.push(...failures.map(({ step }) => step));
+    return failures;
+  }
+
+  private async findProblem([failure]: Failure[]): Promise<CalendarProblem | undefined> {
+    if (!failure) return undefined;
+    if (failure.error instanceof NoWritableCalendarError) return 'no-calendar';
     const permission = await this.service.getPermission().catch(() => undefined);
     return permission && permission !== 'granted' ? 'no-permission' : 'error';
   }
@@ -73,7 +98,8 @@ export class CalendarSync {
 
   private async addEvent(key: ReminderKey): Promise<void> {
     const { event, eventId } = this.getEventState(key);
-    if (event && !eventId) await this.linkEvent(key, await this.createEvent(event));
+    if (eventId) await this.updateEvent(key);
+    else if (event) await this.linkEvent(key, await this.createEvent(event));
   }
 
   private async updateEvent(key: ReminderKey): Promise<void> {
@@ -82,6 +108,12 @@ export class CalendarSync {
     const currentEventId =
       (await this.service.updateEvent(eventId, event)) ?? (await this.createEvent(event));
     if (currentEventId !== eventId) await this.linkEvent(key, currentEventId);
+  }
+
+  /** Keeps the event if the reminder references it, as it does again after an undo. */
+  private async deleteEvent(key: ReminderKey, eventId: string | undefined): Promise<void> {
+    if (eventId && this.getEventState(key).eventId !== eventId)
+      await this.service.deleteEvent(eventId);
   }
 
   private async createEvent(event: CalendarEvent): Promise<string> {
@@ -96,7 +128,7 @@ export class CalendarSync {
     try {
       await this.commit(setCalendarEventId(key, eventId));
     } finally {
-      if (this.getEventState(key).eventId !== eventId) await this.service.deleteEvent(eventId);
+      await this.deleteEvent(key, eventId);
     }
   }
 }

@@ -3,6 +3,8 @@ import keyBy from 'lodash/keyBy';
 
 import { findOpenItem, hasAgendaItems } from '@/domain/agenda';
 import type { Database } from '@/domain/database';
+import type { Commit, Operation } from '@/domain/operations/operation';
+import { recoverMissedAlerts } from '@/domain/operations/reminder-operations';
 import type { NotificationRequest, NotificationService } from '@/services/notifications';
 
 import type { AlertStatus, StateStore } from './app-state';
@@ -38,6 +40,7 @@ export class NotificationSync {
   constructor(
     private readonly state: StateStore,
     private readonly service: NotificationService,
+    private readonly commit: (operation: Operation) => Promise<Commit>,
   ) {}
 
   syncNotifications(): Promise<void> {
@@ -87,7 +90,12 @@ export class NotificationSync {
       permission: await this.service.getPermission(),
       exactAlarms: await this.service.getExactAlarmStatus(),
     };
+    const { isKnown, permission: previousPermission } = this.state.getState().alertStatus;
     this.updateAlertStatus(permissions);
+    if (isKnown && previousPermission !== 'granted' && permissions.permission === 'granted') {
+      // A failed write must not keep the other alerts from being scheduled.
+      await this.commit(recoverMissedAlerts()).catch(() => undefined);
+    }
     const pendingRequests = await this.service.listPending();
     const state = this.state.getState();
     // Unreadable data is not an empty agenda: its notifications must survive.

@@ -54,7 +54,7 @@ test('a backup is standard JSON with the documented fields', async () => {
     activities: [],
     sources: [],
     categories: [],
-    settings: { currency: 'GBP', defaultOffsetMin: 15, schemaVersion: 1 },
+    settings: { currency: 'GBP', defaultOffsetMin: 15, appearance: 'system', schemaVersion: 1 },
   });
 });
 

@@ -69,6 +69,18 @@ test('the due item stays open when its switch is off', async () => {
   expect((await app.readStoredData()).reminders).toMatchObject([{ done: false }]);
 });
 
+test('an overdue follow-up keeps its time when its switch is off', async () => {
+  const nextFollowUpAt = '2027-01-13T09:00:00.000Z';
+  const app = await renderApp({ data: { leads: [{ ...lead, nextFollowUpAt }] } });
+  await openLeadDetail(app);
+  await app.press('Log contact');
+
+  await setSwitch(/^Follow-up done/, false);
+  await app.press('Save');
+
+  expect((await app.readStoredData()).leads).toMatchObject([{ nextFollowUpAt }]);
+});
+
 test('a text does not complete a due call', async () => {
   const app = await returnFromContact('SMS', [dueCall]);
 

@@ -72,6 +72,16 @@ describe('row actions', () => {
     expect(screen.getByText('Fri 22 Jan, 09:00')).toBeOnTheScreen();
   });
 
+  test('a double tap on done completes one occurrence', async () => {
+    const app = await openReminders([buildReminder(mara, { repeat: 'weekly' })]);
+
+    await app.user.press(screen.getByRole('button', { name: 'Mark Mara done' }));
+    await advanceTime(50);
+    await app.press('Mark Mara done');
+
+    expect(screen.getByText('Fri 22 Jan, 09:00')).toBeOnTheScreen();
+  });
+
   test('delete removes the reminder', async () => {
     const app = await openReminders([buildReminder(mara)]);
 

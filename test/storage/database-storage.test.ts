@@ -195,6 +195,21 @@ describe('replaced data', () => {
     ]);
   });
 
+  test('is kept when the load failed on a temporary read error', async () => {
+    const lead = buildLead();
+    const storage = await createStorageWith({ leads: [lead] });
+    const databaseStorage = new DatabaseStorage(storage, randomUUID);
+    storage.areReadsFailing = true;
+    await expect(databaseStorage.load(SETTINGS, NOW)).rejects.toThrow();
+    storage.areReadsFailing = false;
+
+    await databaseStorage.replaceDatabase(buildDatabase(), NOW);
+
+    expect(listRecords((await databaseStorage.readReplacedDatabase(SETTINGS)).leads)).toEqual([
+      lead,
+    ]);
+  });
+
   test('is deleted by the first load after 7 days', async () => {
     const { storage } = await replaceOneLead();
 

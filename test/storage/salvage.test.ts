@@ -37,3 +37,18 @@ test('a reference to an unreadable source is cleared', async () => {
 
   expect(leads[0].sourceId).toBeUndefined();
 });
+
+test('without a manifest, the latest version of a lead is kept', async () => {
+  const storage = new FakeStorage();
+  const editedLead = buildLead({
+    id: lead.id,
+    status: 'converted',
+    updatedAt: '2027-01-13T09:00:00.000Z',
+  });
+  storage.values.set('leads/earlier', JSON.stringify([lead]));
+  storage.values.set('leads/later', JSON.stringify([editedLead]));
+
+  const { leads } = await salvageDataSet(storage, createDefaultSettings('GBP'), NOW);
+
+  expect(leads).toEqual([editedLead]);
+});

@@ -1,9 +1,15 @@
-import { completeItem, deleteItem, snoozeItem } from '@/domain/operations/agenda-operations';
+import {
+  completeItem,
+  deleteItem,
+  snoozeItem,
+  snoozeOverdueItems,
+} from '@/domain/operations/agenda-operations';
 import { deleteLeads, saveLead } from '@/domain/operations/lead-operations';
 import { saveReminder } from '@/domain/operations/reminder-operations';
+import { restoreSnapshot } from '@/domain/operations/restore-operations';
 import { undoCommit } from '@/domain/operations/undo-operation';
 import { createDefaultSettings } from '@/domain/settings';
-import { buildLead, buildNote, buildReminder } from '@test/support/builders';
+import { buildDatabase, buildLead, buildNote, buildReminder } from '@test/support/builders';
 import { startStore } from '@test/support/start-store';
 
 const lead = buildLead({ phone: '07700 900123' });
@@ -146,6 +152,49 @@ describe('an existing event', () => {
     ]);
 
     expect(listEvents(app)).toMatchObject([{ description: 'Second edit' }]);
+  });
+
+  test('that was deleted elsewhere is recreated by saving the reminder unchanged', async () => {
+    const app = await startWithEvent();
+    app.calendar.events.clear();
+
+    await app.store.calendar.addEvents([reminder]);
+
+    expect(listEvents(app)).toHaveLength(1);
+  });
+
+  test('moves back when Move all is undone', async () => {
+    const app = await startWithEvent({ dueAt: '2027-01-12T09:00:00.000Z' });
+    const commit = await app.commit(snoozeOverdueItems(NEW_TIME));
+
+    await app.commit(undoCommit(commit));
+
+    expect(listEvents(app)).toMatchObject([{ startTime: Date.parse('2027-01-12T09:00:00Z') }]);
+  });
+
+  test('that could not be deleted is deleted on the next return to the app', async () => {
+    const app = await startWithEvent();
+    app.calendar.isFailing = true;
+    await app.commit(deleteLeads([lead.id]));
+    app.calendar.isFailing = false;
+
+    await app.enterForeground();
+
+    expect(listEvents(app)).toEqual([]);
+  });
+
+  test('stays linked through a restore from the recovery screen', async () => {
+    const app = await startWithEvent();
+    app.storage.values.delete(
+      (await app.storage.getAllKeys()).find((key) => key.startsWith('notes/')),
+    );
+    await app.restart();
+
+    await app.store.replaceDatabase(
+      restoreSnapshot(buildDatabase({ leads: [lead], reminders: [reminder] })),
+    );
+
+    expect([app.getData().reminders[0].calendarEventId]).toEqual([...app.calendar.events.keys()]);
   });
 
   test('that cannot be updated is reported with the cause', async () => {

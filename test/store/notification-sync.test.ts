@@ -4,7 +4,8 @@ import { completeItem, snoozeItem } from '@/domain/operations/agenda-operations'
 import { deleteLeads, saveLead } from '@/domain/operations/lead-operations';
 import { addNote } from '@/domain/operations/note-operations';
 import { saveReminder } from '@/domain/operations/reminder-operations';
-import { buildLead, buildReminder, NOW } from '@test/support/builders';
+import { restoreSnapshot } from '@/domain/operations/restore-operations';
+import { buildDatabase, buildLead, buildReminder, NOW } from '@test/support/builders';
 import { startStore } from '@test/support/start-store';
 
 const HOUR_MS = 3_600_000;
@@ -255,6 +256,27 @@ describe('permissions and failures', () => {
         fields: { firstName: 'Noor', nextFollowUpAt: '2027-01-15T09:00:00.000Z' },
       }),
     );
+
+    expect(app.getFireTimes()).toEqual(['2027-01-15T09:00:00.000Z']);
+  });
+
+  test('allowing notifications after the early alert time alerts at the due time', async () => {
+    const app = await startWithReminder(
+      { dueAt: '2027-01-15T09:00:00.000Z', offsetMin: 1440 },
+      { prepare: prepareUnasked },
+    );
+    app.notifications.permission = 'granted';
+
+    await app.enterForeground();
+
+    expect(app.getFireTimes()).toEqual(['2027-01-15T09:00:00.000Z']);
+  });
+
+  test('a restore after the early alert time alerts at the due time', async () => {
+    const app = await startStore();
+    const reminders = [buildReminder(lead, { dueAt: '2027-01-15T09:00:00.000Z', offsetMin: 1440 })];
+
+    await app.commit(restoreSnapshot(buildDatabase({ leads: [lead], reminders })));
 
     expect(app.getFireTimes()).toEqual(['2027-01-15T09:00:00.000Z']);
   });

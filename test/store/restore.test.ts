@@ -86,7 +86,7 @@ test('a reminder that has the id of a lead gets a new id', async () => {
   const lead = buildLead({ id: '1' });
   const snapshot = buildDatabase({ leads: [lead], reminders: [buildReminder(lead, { id: '1' })] });
 
-  const restored = restoreSnapshot(snapshot)(buildDatabase(), { now: 0, createId: () => 'new' });
+  const restored = restoreSnapshot(snapshot)(buildDatabase(), buildContext());
 
-  expect(listRecords(restored.reminders)).toMatchObject([{ id: 'new', leadId: '1' }]);
+  expect(listRecords(restored.reminders)).toMatchObject([{ id: '1-reminder', leadId: '1' }]);
 });

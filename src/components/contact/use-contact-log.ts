@@ -68,7 +68,8 @@ export function useContactLog(
     (item) => item.id !== completedItem?.id || isRepeating(item.reminder),
   );
   const plannedItem = remainingItems.find(
-    (item) => item.dueTime > now || isRepeating(item.reminder),
+    // A new follow-up date would replace a follow-up that has no reminder, overdue or not.
+    (item) => item.dueTime > now || !item.reminder || isRepeating(item.reminder),
   );
   const hasPlannedItem = plannedItem !== undefined;
   const suggestedTime = suggestFollowUpTime({ status, outcome, hasPlannedItem }, now) ?? null;

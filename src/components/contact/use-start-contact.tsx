@@ -4,6 +4,7 @@ import type { AgendaItem } from '@/domain/agenda';
 import { getContactUrl, type LinkChannel } from '@/domain/contact-links';
 import type { Lead } from '@/domain/lead';
 import { useServices } from '@/hooks/use-services';
+import { useSharedInstance } from '@/hooks/use-shared-instance';
 
 import { ContactLogSheet } from './contact-log-sheet';
 
@@ -16,18 +17,20 @@ const OPEN_FAILED_MESSAGES: Record<LinkChannel, string> = {
 
 type StartFunction = (lead: Lead, channel: LinkChannel, item?: AgendaItem) => Promise<void>;
 
-/** Cancels the wait for the previous contact, so that a return to the app opens one sheet. */
-let cancelPendingLog: (() => void) | undefined;
-
-function setPendingLog(cancel?: () => void): void {
-  cancelPendingLog?.();
-  cancelPendingLog = cancel;
+/** Returns a function that replaces the pending subscription, so that one return opens one sheet. */
+function createSubscriptionSlot(): (unsubscribe?: () => void) => void {
+  let unsubscribePrevious: (() => void) | undefined;
+  return (unsubscribe) => {
+    unsubscribePrevious?.();
+    unsubscribePrevious = unsubscribe;
+  };
 }
 
 /** Opens the dialer, SMS or mail app, and the contact log when the user comes back. */
 export function useStartContact(): StartFunction {
   const { links, system } = useServices();
   const openOverlay = useOpenOverlay();
+  const setPendingLog = useSharedInstance(createSubscriptionSlot);
 
   return async (lead, channel, item) => {
     const url = getContactUrl(lead, channel);

@@ -1,5 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import compact from 'lodash/compact';
+import throttle from 'lodash/throttle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +17,7 @@ import { REMINDER_TYPE_NAMES } from '@/domain/reminder';
 import { useAgendaActions } from '@/hooks/use-agenda-actions';
 import { useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
+import { useSharedInstance } from '@/hooks/use-shared-instance';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 import { useIsTextLarge } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
@@ -28,6 +30,13 @@ const SWIPE_ACTIONS = [
   { name: 'done', label: 'Mark done' },
   { name: 'delete', label: 'Delete' },
 ];
+
+const DOUBLE_TAP_MS = 350;
+
+/** After Done, another occurrence or another row is under the finger, so all rows share this. */
+function createDoubleTapFilter(): (action: () => unknown) => void {
+  return throttle((action: () => unknown) => void action(), DOUBLE_TAP_MS, { trailing: false });
+}
 
 /** An outlined call button if the item can be done by phone; otherwise the icon of its type. */
 function LeadingControl({ item, isOverdue }: { item: AgendaItem; isOverdue: boolean }): ReactNode {
@@ -67,6 +76,7 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
   const navigation = useAppNavigation();
   const openOverlay = useOpenOverlay();
   const { complete, remove } = useAgendaActions();
+  const runUnlessDoubleTap = useSharedInstance(createDoubleTapFilter);
   const formatter = useDateFormatter();
   const now = useNow();
   const isTextLarge = useIsTextLarge();
@@ -134,7 +144,7 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
           size={24}
           color="textSecondary"
           label={`Mark ${title} done`}
-          onPress={() => complete(item)}
+          onPress={() => runUnlessDoubleTap(() => complete(item))}
         />
       </View>
     </View>

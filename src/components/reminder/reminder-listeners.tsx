@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent } from 'react';
 
 import { showErrorToast } from '@/components/ui/toast';
-import type { Occurrence } from '@/domain/agenda';
+import { findOpenItem, type Occurrence } from '@/domain/agenda';
 import { findLead } from '@/domain/database';
 import { QUICK_DATES } from '@/domain/quick-dates';
 import { useAgendaActions } from '@/hooks/use-agenda-actions';
@@ -32,8 +32,10 @@ export function ReminderListeners({ navigation }: ReminderListenersProps): null 
   }
 
   function snoozeOccurrence(occurrence: Occurrence): void {
+    const item = findOpenItem(store.state.getState().database, occurrence);
+    if (!item) return;
     // An alert that came a day early must not move its item to an earlier time.
-    const time = Math.max(QUICK_DATES.inOneHour.getTime(Date.now()), occurrence.dueTime);
+    const time = Math.max(QUICK_DATES.inOneHour.getTime(Date.now()), item.dueTime);
     void snooze(occurrence, time);
   }
 

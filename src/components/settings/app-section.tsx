@@ -19,7 +19,7 @@ const APPEARANCE_OPTIONS: Option<Appearance>[] = [
 
 export function AppSection(): ReactNode {
   const { system } = useServices();
-  const currentAppearance = useAppState((state) => state.database.settings.appearance ?? 'system');
+  const currentAppearance = useAppState((state) => state.database.settings.appearance);
   const commit = useCommit();
   const openChoiceSheet = useChoiceSheet();
 

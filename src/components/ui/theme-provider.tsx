@@ -9,7 +9,7 @@ import { ThemeContext, THEMES } from '@/theme/theme';
 /** Applies the Appearance setting to the app's components and to native views. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const { system } = useServices();
-  const appearance = useAppState((state) => state.database.settings.appearance ?? 'system');
+  const appearance = useAppState((state) => state.database.settings.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
 

@@ -2,22 +2,27 @@ import {
   findOpenItem,
   getAgenda,
   getItemType,
+  getLeadAgenda,
   splitAgenda,
   type AgendaItem,
   type Occurrence,
 } from '@/domain/agenda';
 import { withRecords, type Database } from '@/domain/database';
 import { withNotificationId } from '@/domain/notification-schedule';
-import { advanceReminder, isRepeating } from '@/domain/recurrence';
+import { advanceReminder, getOccurrenceAfter, isRepeating } from '@/domain/recurrence';
 import { REMINDER_TYPE_NAMES, type Reminder } from '@/domain/reminder';
 
 import { logActivity } from './activity-operations';
 import type { Operation } from './operation';
 import { sharesFollowUp, withFollowUp, withoutReminder, withReminder } from './reminder-operations';
 
-function completeReminder(reminder: Reminder, completedUntil: number): Reminder {
-  if (isRepeating(reminder)) return advanceReminder(reminder, completedUntil);
-  return { ...reminder, done: true, snoozedUntil: undefined, calendarEventId: undefined };
+/** `dueTime` is that of the completed occurrence, which may be snoozed or a later one. */
+function completeReminder(reminder: Reminder, dueTime: number, now: number): Reminder {
+  if (!isRepeating(reminder)) {
+    return { ...reminder, done: true, snoozedUntil: undefined, calendarEventId: undefined };
+  }
+  const isSeriesTime = getOccurrenceAfter(reminder, dueTime - 1) === dueTime;
+  return advanceReminder(reminder, isSeriesTime ? Math.max(now, dueTime) : now);
 }
 
 /** Does nothing if `occurrence` was already completed, moved or deleted. */
@@ -25,11 +30,8 @@ export function completeItem(occurrence: Occurrence): Operation {
   return (database, context) => {
     const item = findOpenItem(database, occurrence);
     if (!item) return database;
-    // A notification can name a later occurrence than the current one, shortly before it is due.
-    const isLaterOccurrence = occurrence.dueTime > item.dueTime;
-    const completedUntil = Math.max(context.now, isLaterOccurrence ? occurrence.dueTime : 0);
     const updated = item.reminder
-      ? withReminder(database, completeReminder(item.reminder, completedUntil))
+      ? withReminder(database, completeReminder(item.reminder, occurrence.dueTime, context.now))
       : withFollowUp(database, item.lead);
     const detail = `${REMINDER_TYPE_NAMES[getItemType(item)]} done`;
     return logActivity({ leadId: item.leadId, kind: 'reminder_done', detail })(updated, context);
@@ -37,9 +39,9 @@ export function completeItem(occurrence: Occurrence): Operation {
 }
 
 /** Deletes a follow-up, or a reminder with all of its occurrences. */
-export function deleteItem(occurrence: Occurrence): Operation {
+export function deleteItem({ id, leadId }: Occurrence): Operation {
   return (database) => {
-    const item = findOpenItem(database, occurrence);
+    const item = getLeadAgenda(database, leadId).find((candidate) => candidate.id === id);
     if (!item) return database;
     return item.reminder
       ? withoutReminder(database, item.reminder)

@@ -2,6 +2,7 @@ import { getRecordsOfLead } from '@/domain/collection';
 import { findLead, withoutRecords, withRecords, type Database } from '@/domain/database';
 import { getLabelName } from '@/domain/label';
 import type { Lead } from '@/domain/lead';
+import { isRepeating } from '@/domain/recurrence';
 
 import { logActivity } from './activity-operations';
 import { combineOperations, type Operation, type OperationContext } from './operation';
@@ -88,6 +89,12 @@ function moveFollowUp(leadId: string, dueAt: string | undefined): Operation {
     const reminders = getRecordsOfLead(database.reminders, leadId);
     const reminder = reminders.find((candidate) => sharesFollowUp(candidate, lead));
     if (!reminder) return withFollowUp(database, lead, dueAt);
+    if (isRepeating(reminder) && reminder.snoozedUntil) {
+      // The follow-up shares one snoozed occurrence, so the series stays as it is.
+      return dueAt
+        ? withReminder(database, { ...reminder, snoozedUntil: dueAt })
+        : withFollowUp(database, lead);
+    }
     if (!dueAt) return withoutReminder(database, reminder);
     return withReminder(database, editReminder(reminder, { dueAt }, now));
   };

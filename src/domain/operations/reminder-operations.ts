@@ -1,4 +1,4 @@
-import { findRecord } from '@/domain/collection';
+import { findRecord, listRecords } from '@/domain/collection';
 import { findLead, withoutRecords, withRecords, type Database } from '@/domain/database';
 import type { Lead } from '@/domain/lead';
 import { withNotificationId } from '@/domain/notification-schedule';
@@ -47,17 +47,32 @@ export function withoutReminder(database: Database, reminder: Reminder): Databas
   return lead && sharesFollowUp(reminder, lead) ? withFollowUp(updated, lead) : updated;
 }
 
-/** Clears any snooze. An alert time that has already passed is replaced by the due time. */
+/** If the early alert of `reminder` can no longer fire, makes it alert at its due time. */
+export function withReachableAlert(reminder: Reminder, now: number): Reminder {
+  if (reminder.done || reminder.snoozedUntil || !isAlertTimeMissed(reminder, now)) return reminder;
+  return { ...reminder, snoozedUntil: reminder.dueAt };
+}
+
+/** Applies `fields` and clears any snooze. */
 export function editReminder(
   reminder: Reminder,
   fields: Partial<ReminderFields>,
   now: number,
 ): Reminder {
-  const edited = { ...reminder, ...fields };
-  return {
-    ...edited,
-    snoozedUntil: isAlertTimeMissed(edited, now) ? edited.dueAt : undefined,
-    seriesMinuteOfDay: edited.dueAt === reminder.dueAt ? reminder.seriesMinuteOfDay : undefined,
+  const edited = { ...reminder, ...fields, snoozedUntil: undefined };
+  const seriesMinuteOfDay =
+    edited.dueAt === reminder.dueAt ? reminder.seriesMinuteOfDay : undefined;
+  return withReachableAlert({ ...edited, seriesMinuteOfDay }, now);
+}
+
+/** For the moment when notifications become allowed: no earlier alert has been shown. */
+export function recoverMissedAlerts(): Operation {
+  return (database, { now }) => {
+    const reminders = listRecords(database.reminders).flatMap((reminder) => {
+      const updated = withReachableAlert(reminder, now);
+      return updated === reminder ? [] : [updated];
+    });
+    return reminders.length > 0 ? withRecords(database, { reminders }) : database;
   };
 }
 

@@ -5,6 +5,7 @@ import type { Reminder } from '@/domain/reminder';
 import type { Settings } from '@/domain/settings';
 
 import type { Operation } from './operation';
+import { withReachableAlert } from './reminder-operations';
 
 /** The content of a backup, or the data that an earlier restore replaced. */
 export interface Snapshot extends Omit<Database, 'settings'> {
@@ -36,16 +37,15 @@ function mergeSettings(current: Settings, restored: Partial<Settings>): Settings
  * never come from `snapshot`: an open reminder keeps the event that it has on this phone.
  */
 export function restoreSnapshot(snapshot: Snapshot): Operation {
-  return (current, context) => {
+  return (current, { now }) => {
     const eventIds = getEventIdsByReminderId(current);
     const leadIds = new Set(listRecords(snapshot.leads).map((lead) => lead.id));
-    const restoreReminder = (reminder: Reminder): Reminder =>
-      withNotificationId({
-        ...reminder,
-        // Agenda items share one id space with leads, and another tool may number each list from 1.
-        id: leadIds.has(reminder.id) ? context.createId() : reminder.id,
-        calendarEventId: reminder.done ? undefined : eventIds.get(reminder.id),
-      });
+    const restoreReminder = (reminder: Reminder): Reminder => {
+      // Agenda items share one id space with leads, and another tool may number each list from 1.
+      const id = leadIds.has(reminder.id) ? `${reminder.id}-reminder` : reminder.id;
+      const calendarEventId = reminder.done ? undefined : eventIds.get(id);
+      return withNotificationId(withReachableAlert({ ...reminder, id, calendarEventId }, now));
+    };
     return {
       leads: snapshot.leads,
       notes: snapshot.notes,

@@ -1,15 +1,13 @@
-import { useStore as useZustandStore } from 'zustand';
-import { createStore } from 'zustand/vanilla';
+import { useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { showToast } from '@/components/ui/toast';
 import { useDialogs } from '@/components/ui/use-dialogs';
 import { formatCount } from '@/domain/count-format';
-import { memoizeByReference } from '@/domain/memoize';
 import { countImportedLeads, undoImport } from '@/domain/operations/undo-import';
 import type { Commit } from '@/domain/operations/operation';
-import { useStore } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
-import type { AppStore } from '@/store/app-store';
+import { useSharedInstance } from '@/hooks/use-shared-instance';
 
 export interface CompletedImport {
   listName: string;
@@ -25,13 +23,13 @@ interface LastImport {
 }
 
 /** Outlives the Import screen, so that the user can look at the leads and still undo. */
-const getLastImportStore = memoizeByReference((_appStore: AppStore) =>
-  createStore<{ lastImport?: CompletedImport }>(() => ({})),
-);
+function createLastImportStore(): StoreApi<{ lastImport?: CompletedImport }> {
+  return createStore(() => ({}));
+}
 
 export function useLastImport(): LastImport {
-  const lastImportStore = getLastImportStore(useStore());
-  const { lastImport } = useZustandStore(lastImportStore);
+  const lastImportStore = useSharedInstance(createLastImportStore);
+  const { lastImport } = useStore(lastImportStore);
   const { confirm, runWithProgress } = useDialogs();
   const commit = useCommit();
 

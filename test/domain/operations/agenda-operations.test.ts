@@ -106,6 +106,15 @@ describe('completing a repeating reminder', () => {
     expect(listDueTimes(completeFirstItem(database))).toEqual(['2027-01-15T09:00:00.000Z']);
   });
 
+  test('after a snooze to the time of a later occurrence completes that occurrence', () => {
+    const database = buildSeries({
+      dueAt: '2027-01-13T09:00:00.000Z',
+      snoozedUntil: '2027-01-15T09:00:00.000Z',
+    });
+
+    expect(listDueTimes(completeFirstItem(database))).toEqual(['2027-01-16T09:00:00.000Z']);
+  });
+
   test('twice for the same occurrence moves it once', () => {
     const database = buildSeries({});
     const operation = completeItem(getAgenda(database)[0]);
@@ -126,6 +135,34 @@ describe('completing a repeating reminder', () => {
       '2027-01-15T10:10:00.000Z',
     ]);
   });
+});
+
+test.each([
+  ['moving', '2027-01-21T11:00:00.000Z'],
+  ['clearing', undefined],
+])('%s a follow-up that shares a snoozed occurrence keeps the series', (_, nextFollowUpAt) => {
+  const series = {
+    ...reminder,
+    repeat: 'weekly',
+    dueAt: '2027-01-11T15:00:00.000Z',
+    snoozedUntil: DUE_AT,
+  };
+  const database = buildDatabase({ leads: [lead], reminders: [series] });
+
+  const edited = applyOperation(
+    database,
+    saveLead({ leadId: lead.id, fields: { nextFollowUpAt } }),
+  );
+
+  expect(getDataSet(edited).reminders).toMatchObject([{ dueAt: series.dueAt }]);
+});
+
+test('an item can be deleted after it has moved', () => {
+  const database = buildDatabase({ leads: [lead], reminders: [reminder] });
+  const [item] = getAgenda(database);
+  const snoozed = applyOperation(database, snoozeItem(item, Date.parse(NEW_DUE_AT)));
+
+  expect(listDueTimes(applyOperation(snoozed, deleteItem(item)))).toEqual([]);
 });
 
 test('moving all overdue items leaves future items where they are', () => {

@@ -56,14 +56,20 @@ function setDueTime(reminder, dueTime) {
   Object.assign(reminder, { dueTime, snoozeTime: isAlertMissed ? dueTime : undefined });
 }
 
-function completeModelItem(model, { leadId, reminder }) {
+/** An occurrence that a snooze landed on is completed too. */
+function getTimeAfterCompletion(reminder, dueTime) {
+  const occurrences = listOccurrencesAfter(reminder, Date.now(), 30);
+  return occurrences[occurrences.indexOf(dueTime) + 1];
+}
+
+function completeModelItem(model, { leadId, reminder, dueTime }) {
   const lead = findModelLead(model, leadId);
   lead.activityCount++;
   if (!reminder) return void (lead.followUpTime = undefined);
   changeReminder(model, reminder, () => {
     reminder.snoozeTime = undefined;
     if (reminder.repeat === 'none') reminder.done = true;
-    else [reminder.dueTime] = listOccurrencesAfter(reminder, Date.now(), 1);
+    else reminder.dueTime = getTimeAfterCompletion(reminder, dueTime);
   });
 }
 
@@ -93,8 +99,10 @@ const LEAD_ACTIONS = {
   editLead({ model, random }, lead) {
     const followUpTime = random.drawBoolean(0.8) ? drawTime(random) : undefined;
     const reminder = followUpTime !== lead.followUpTime && findSharingReminder(model, lead);
-    if (reminder && followUpTime) setDueTime(reminder, followUpTime);
-    if (reminder && !followUpTime) remove(model.reminders, { id: reminder.id });
+    const isSnoozedSeries = reminder?.snoozeTime && reminder.repeat !== 'none';
+    if (isSnoozedSeries) reminder.snoozeTime = followUpTime ?? reminder.snoozeTime;
+    else if (reminder && followUpTime) setDueTime(reminder, followUpTime);
+    else if (reminder) remove(model.reminders, { id: reminder.id });
     Object.assign(lead, {
       firstName: random.createId(),
       followUpTime,
