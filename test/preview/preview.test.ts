@@ -165,6 +165,16 @@ test('a downloaded backup restores into a fresh install', async () => {
   await findText(page, 'Restored 128 leads').waitFor();
 });
 
+test('a list of 10,000 leads stays virtualized while another screen covers it', async () => {
+  await loadPreview(page, server.url, { leadCount: 10_000 });
+
+  await openLead(page, 'Elena Moretti');
+  await findControl(page, 'Edit lead').waitFor();
+
+  const rowCount = await page.locator('[aria-label*=" priority"]').count();
+  assert.ok(rowCount > 0 && rowCount < 100, `Expected 1 to 99 rendered rows, found ${rowCount}`);
+});
+
 test('?notifications=denied shows the alerts-off banner', async () => {
   await loadPreview(page, server.url, { notifications: 'denied' });
 
