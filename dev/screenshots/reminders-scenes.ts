@@ -53,7 +53,7 @@ export const REMINDERS_SCENES: Scene[] = [
     prepare: async (page) => {
       await openReminders(page);
       await pressControl(page, /^Call Jonas/);
-      await findText(page, 'How did the call go?').waitFor();
+      await fillField(page, 'Note (optional)', 'Happy with the quote, asking his partner');
     },
   },
   { name: 'contact-log-manual', prepare: pressAfter(openMara, 'Log contact', 'Pick a date') },

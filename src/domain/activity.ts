@@ -28,7 +28,7 @@ export interface Activity {
   fromStatus?: LeadStatus;
   /** Set on `status_changed` and `created`. Absent in backups with only the required fields. */
   toStatus?: LeadStatus;
-  /** Set on `contact_logged`. */
+  /** Set on `contact_logged`, and on the `reminder_done` of a call or meeting. */
   channel?: ContactChannel;
   /** Set on `contact_logged`. */
   outcome?: ContactOutcome;

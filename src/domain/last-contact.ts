@@ -7,10 +7,10 @@ export function isLoggedContact(activity: Activity): boolean {
 }
 
 const listPartitionContacts = memoizeByReference((partition: Partition<Activity>): Activity[] =>
-  partition.filter(isLoggedContact),
+  partition.filter((activity) => isLoggedContact(activity) || activity.channel),
 );
 
-/** Maps each lead id to its latest logged contact, whatever the outcome. */
+/** Maps each lead id to its latest logged contact, of any outcome, or completed call or meeting. */
 export const getLastContactsByLeadId = memoizeByReference(
   (activities: Collection<Activity>): ReadonlyMap<string, Activity> => {
     const lastContacts = new Map<string, Activity>();

@@ -1,6 +1,6 @@
 import { getAgenda, getNextItemsByLeadId } from './agenda';
 import type { Database } from './database';
-import { getDisplayName, type Lead } from './lead';
+import { getDisplayName, isOpenStatus, type Lead } from './lead';
 import { memoizeByReference } from './memoize';
 import { compareText, foldText } from './text';
 
@@ -34,7 +34,10 @@ export function sortLeads(leads: readonly Lead[], sort: LeadSort, source: SortSo
   switch (sort) {
     case 'follow-up': {
       const nextItems = getNextItemsByLeadId(getAgenda(source));
-      return sortByKey(leads, (lead) => nextItems.get(lead.id)?.dueTime ?? Infinity);
+      // Among leads with no follow-up, open ones come before closed ones.
+      const getFallbackTime = (lead: Lead): number =>
+        isOpenStatus(lead.status) ? Number.MAX_VALUE : Infinity;
+      return sortByKey(leads, (lead) => nextItems.get(lead.id)?.dueTime ?? getFallbackTime(lead));
     }
     case 'updated':
       return [...leads].sort(compareUpdateTimes);

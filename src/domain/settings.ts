@@ -1,8 +1,17 @@
+import type { Period } from './figures/period';
+import type { LeadSort } from './lead-sort';
+
 /** The version of the storage format and of the backup format. */
 export const SCHEMA_VERSION = 1;
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
+
+export interface ViewSettings {
+  leadSort: LeadSort;
+  areLeadsGrouped: boolean;
+  analyticsPeriod: Period;
+}
 
 export interface Settings {
   /** ISO 4217 code. */
@@ -12,6 +21,8 @@ export interface Settings {
   calendarId?: string;
   schemaVersion: number;
   appearance: Appearance;
+  /** How the user last arranged the Leads tab and Analytics. */
+  views?: Partial<ViewSettings>;
   lastBackupAt?: string;
   /** The time of the oldest record change that no backup holds. */
   changedSinceBackupAt?: string;

@@ -1,12 +1,16 @@
 import type { Occurrence } from '@/domain/agenda';
 import { formatCount } from '@/domain/count-format';
+import { findLead } from '@/domain/database';
+import { getDisplayName } from '@/domain/lead';
 import {
   completeItem,
   deleteItem,
   snoozeItem,
   snoozeOverdueItems,
 } from '@/domain/operations/agenda-operations';
+import type { Operation } from '@/domain/operations/operation';
 
+import { useStore } from './use-app-state';
 import { useCommit } from './use-commit';
 import { useDateFormatter } from './use-formatters';
 import { useServices } from './use-services';
@@ -20,23 +24,32 @@ interface AgendaActions {
 }
 
 export function useAgendaActions(): AgendaActions {
+  const store = useStore();
   const commit = useCommit();
   const formatter = useDateFormatter();
   const { haptics } = useServices();
   const formatTime = (time: number): string => formatter.formatDayAndTime(time, Date.now());
 
+  function commitForLead(
+    { leadId }: Occurrence,
+    operation: Operation,
+    undoMessage: string,
+  ): Promise<boolean> {
+    const lead = findLead(store.state.getState().database, leadId);
+    return commit(operation, { undoMessage, undoDetail: lead && getDisplayName(lead) }).then(
+      Boolean,
+    );
+  }
+
   return {
     complete: async (occurrence) => {
-      const result = await commit(completeItem(occurrence), { undoMessage: 'Marked done' });
-      if (result) haptics.playConfirmation();
-      return Boolean(result);
+      const isSaved = await commitForLead(occurrence, completeItem(occurrence), 'Marked done');
+      if (isSaved) haptics.playConfirmation();
+      return isSaved;
     },
-    remove: (occurrence) =>
-      commit(deleteItem(occurrence), { undoMessage: 'Reminder deleted' }).then(Boolean),
-    snooze: (occurrence, time) => {
-      const undoMessage = `Snoozed · ${formatTime(time)}`;
-      return commit(snoozeItem(occurrence, time), { undoMessage }).then(Boolean);
-    },
+    remove: (occurrence) => commitForLead(occurrence, deleteItem(occurrence), 'Reminder deleted'),
+    snooze: (occurrence, time) =>
+      commitForLead(occurrence, snoozeItem(occurrence, time), `Snoozed · ${formatTime(time)}`),
     snoozeOverdue: (overdueCount, time) => {
       const undoMessage = `${formatCount(overdueCount, 'reminder')} moved · ${formatTime(time)}`;
       return commit(snoozeOverdueItems(time), { undoMessage }).then(Boolean);

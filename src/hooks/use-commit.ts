@@ -11,6 +11,7 @@ export const SAVE_FAILED_MESSAGE = "Couldn't save — try again";
 interface CommitOptions {
   /** Shown in a toast with an Undo button if the operation changed anything. */
   undoMessage?: string;
+  undoDetail?: string;
   onProgress?: ProgressListener;
 }
 
@@ -25,19 +26,20 @@ async function undoWithFeedback(store: AppStore, commit: Commit): Promise<void> 
     await store.commit(undoCommit(commit));
   } catch {
     const action = { label: 'Undo', onPress: () => undoWithFeedback(store, commit) };
-    showErrorToast(SAVE_FAILED_MESSAGE, action);
+    showErrorToast(SAVE_FAILED_MESSAGE, { action });
   }
 }
 
 async function commitWithFeedback(
   store: AppStore,
   operation: Operation,
-  { undoMessage, onProgress }: CommitOptions = {},
+  { undoMessage, undoDetail, onProgress }: CommitOptions = {},
 ): Promise<Commit | undefined> {
   try {
     const commit = await store.commit(operation, onProgress);
     if (undoMessage && commit.after !== commit.before) {
-      showToast(undoMessage, { label: 'Undo', onPress: () => undoWithFeedback(store, commit) });
+      const action = { label: 'Undo', onPress: () => undoWithFeedback(store, commit) };
+      showToast(undoMessage, { detail: undoDetail, action });
     }
     return commit;
   } catch {

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { getLeadAgenda } from '@/domain/agenda';
 import { findLead } from '@/domain/database';
@@ -48,8 +47,6 @@ function useSaveLead(leadId: string): (fields: LeadChanges) => Promise<boolean> 
   }
 
   return async (fields) => {
-    // The keyboard could cover the toast that reports a failed write.
-    Keyboard.dismiss();
     const shouldCancelReminders = await askAboutOpenItems(fields);
     if (shouldCancelReminders === undefined) return false;
     return (await commit(saveLead({ leadId, fields, shouldCancelReminders }))) !== undefined;

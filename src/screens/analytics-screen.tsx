@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AnalyticsReport } from '@/components/analytics/analytics-report';
@@ -8,8 +8,9 @@ import { createOptions } from '@/components/ui/option';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { countRecords } from '@/domain/collection';
-import { PERIOD_NAMES, PERIODS, type Period } from '@/domain/figures/period';
+import { PERIOD_NAMES, PERIODS } from '@/domain/figures/period';
 import { useAppState } from '@/hooks/use-app-state';
+import { useViewSetting } from '@/hooks/use-view-setting';
 import { useTheme } from '@/theme/theme';
 
 const PERIOD_OPTIONS = createOptions(PERIODS, PERIOD_NAMES);
@@ -17,7 +18,7 @@ const PERIOD_OPTIONS = createOptions(PERIODS, PERIOD_NAMES);
 export function AnalyticsScreen(): ReactNode {
   const { tw } = useTheme();
   const hasLeads = useAppState(({ database }) => countRecords(database.leads) > 0);
-  const [period, setPeriod] = useState<Period>('all-time');
+  const [period, setPeriod] = useViewSetting('analyticsPeriod');
 
   const header = (
     <>

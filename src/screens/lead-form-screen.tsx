@@ -32,7 +32,7 @@ function LeadForm({ lead }: { lead?: Lead }): ReactNode {
       >
         <ContactFields leadId={leadId} shouldFocusName={!lead} />
         <DealFields />
-        <FollowUpField />
+        <FollowUpField leadId={leadId} />
       </Screen>
     </FormProvider>
   );

@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { NoLeadsCard } from '@/components/lead/no-leads-card';
@@ -18,6 +18,7 @@ import { formatCount, formatInteger } from '@/domain/count-format';
 import type { LeadSort } from '@/domain/lead-sort';
 import { useAppState } from '@/hooks/use-app-state';
 import { useLeadList } from '@/hooks/use-lead-list';
+import { useViewSetting } from '@/hooks/use-view-setting';
 import type { TabParameters } from '@/navigation/routes';
 import { useIsTextLarge } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
@@ -48,8 +49,8 @@ function LeadListScreen({ totalCount }: { totalCount: number }): ReactNode {
   const { tw } = useTheme();
   const isTextLarge = useIsTextLarge();
   const { params } = useRoute<RouteProp<TabParameters, 'Leads'>>();
-  const [sort, setSort] = useState<LeadSort>('follow-up');
-  const [isGrouped, setIsGrouped] = useState(false);
+  const [sort, setSort] = useViewSetting('leadSort');
+  const [isGrouped, setIsGrouped] = useViewSetting('areLeadsGrouped');
   const { leads, filter, searchText, appliedQuery, setSearchText, updateFilter, replaceFilter } =
     useLeadList(sort, params?.filter);
   const clearFilter = (): void => replaceFilter({});

@@ -20,6 +20,19 @@ it('sorts by the earliest agenda item, and puts leads with none last', () => {
   expect(listSortedNames([ada, ben, cy], 'follow-up', reminders)).toEqual(['Cy', 'Ben', 'Ada']);
 });
 
+it('puts a closed lead after an open one when neither has a follow-up', () => {
+  const closedLead = buildLead({
+    firstName: 'Ada',
+    status: 'converted',
+    updatedAt: '2027-01-13T09:00:00.000Z',
+  });
+
+  expect(listSortedNames([closedLead, buildLead({ firstName: 'Ben' })], 'follow-up')).toEqual([
+    'Ben',
+    'Ada',
+  ]);
+});
+
 it.each<LeadSort>(['updated', 'follow-up', 'value'])(
   'puts the latest update first among equal leads when sorting by %s',
   (sort) => {

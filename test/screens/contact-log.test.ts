@@ -120,6 +120,15 @@ test('the sheet opens once for one call', async () => {
   expect(screen.queryByText('How did the call go?')).toBeNull();
 });
 
+test('a call that is marked done becomes the last contact', async () => {
+  const app = await renderApp({ data: { leads: [lead], reminders: [dueCall] } });
+  await openLeadDetail(app);
+
+  await app.press('Mark Call done');
+
+  expect(screen.getByText('Today 10:00')).toBeOnTheScreen();
+});
+
 test('a manual entry becomes the last contact', async () => {
   const app = await renderApp({ data: { leads: [lead] } });
   await openLeadDetail(app);

@@ -261,3 +261,23 @@ describe('leaving', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 });
+
+describe('a lead that has a reminder', () => {
+  it('names the reminder under the follow-up', async () => {
+    const lead = buildLead();
+
+    await renderEditLeadForm({ data: { leads: [lead], reminders: [buildReminder(lead)] } });
+
+    expect(screen.getByText('Already planned: call reminder · Tomorrow 09:00')).toBeOnTheScreen();
+  });
+
+  it('warns that clearing a shared follow-up deletes the reminder', async () => {
+    const lead = buildLead({ nextFollowUpAt: '2027-01-15T09:00:00.000Z' });
+    const reminders = [buildReminder(lead, { type: 'meeting', repeat: 'weekly' })];
+    const app = await renderEditLeadForm({ data: { leads: [lead], reminders } });
+
+    await app.press('Clear');
+
+    expect(screen.getByText('Saving also deletes the weekly meeting reminder.')).toBeOnTheScreen();
+  });
+});

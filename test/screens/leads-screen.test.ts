@@ -199,3 +199,13 @@ describe('empty states', () => {
     expect(listLeadNames()).toHaveLength(3);
   });
 });
+
+it('remembers the grouping across a restart', async () => {
+  const app = await renderLeadsTab({ data: { leads: [buildLead()] } });
+  await app.press('Group by category');
+
+  await app.restart();
+  await app.openTab('Leads');
+
+  expect(screen.getByRole('button', { name: 'Group by category' })).toBeSelected();
+});

@@ -93,10 +93,13 @@ test('Snooze alerts again in 1 hour', async () => {
   expect(listFireTimes(app)).toEqual(['2027-01-16T10:00:00.000Z']);
 });
 
-test('Snooze on an alert that came a day early alerts again at the due time', async () => {
-  const { app, request } = await receiveNotification({ offsetMin: 1440 });
+test.each([15, 1440])(
+  'Snooze on an alert %i minutes early keeps the due time',
+  async (offsetMin) => {
+    const { app, request } = await receiveNotification({ offsetMin });
 
-  await respondToNotification(app, request, 'snooze');
+    await respondToNotification(app, request, 'snooze');
 
-  expect(listFireTimes(app)).toEqual(['2027-01-16T09:00:00.000Z']);
-});
+    expect(listFireTimes(app)).toEqual(['2027-01-16T09:00:00.000Z']);
+  },
+);

@@ -56,7 +56,7 @@ export function StatusBarChart({ counts, onSelect }: StatusBarChartProps): React
   const { tw } = useTheme();
   const maxCount = Math.max(1, ...counts.map(({ leadCount }) => leadCount));
   return (
-    <Card style={tw`px-0 ${onSelect ? 'py-1' : 'py-2.5'}`}>
+    <Card style={tw.style('px-0', onSelect ? 'py-1' : 'py-2.5')}>
       {counts.map(({ status, leadCount }) => {
         const label = `${STATUS_NAMES[status]}, ${formatCount(leadCount, 'lead')}`;
         const bar = <StatusCountBar status={status} leadCount={leadCount} maxCount={maxCount} />;

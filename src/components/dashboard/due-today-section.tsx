@@ -5,12 +5,15 @@ import { RowCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { getAgenda, splitAgenda, type AgendaItem } from '@/domain/agenda';
+import { formatInteger } from '@/domain/count-format';
 import { getDisplayName } from '@/domain/lead';
 import { useDatabase, useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
-const MAX_ROW_COUNT = 3;
+const MAX_ROW_COUNT = 5;
+/** Rows kept for today's items, so that a backlog cannot hide them. */
+const RESERVED_TODAY_COUNT = 2;
 
 function NothingDueRow({ nextItem }: { nextItem: AgendaItem | undefined }): ReactNode {
   const now = useNow();
@@ -28,7 +31,10 @@ export function DueTodaySection(): ReactNode {
   const now = useNow();
   const agenda = getAgenda(database);
   const { overdue, today, upcoming } = splitAgenda(agenda, now);
-  const dueItems = [...overdue, ...today];
+  const dueCount = overdue.length + today.length;
+  const maxOverdueCount = MAX_ROW_COUNT - Math.min(today.length, RESERVED_TODAY_COUNT);
+  const shownItems = [...overdue.slice(0, maxOverdueCount), ...today].slice(0, MAX_ROW_COUNT);
+  const hiddenCount = dueCount - shownItems.length;
   const seeAllAction = {
     label: 'See all',
     onPress: () => navigation.navigate('Tabs', { screen: 'Reminders' }),
@@ -37,14 +43,17 @@ export function DueTodaySection(): ReactNode {
     <>
       <SectionHeader
         title="Due today"
-        count={dueItems.length > 0 ? dueItems.length : undefined}
+        count={dueCount > 0 ? dueCount : undefined}
         action={agenda.length > 0 ? seeAllAction : undefined}
       />
       <RowCard>
-        {dueItems.slice(0, MAX_ROW_COUNT).map((item) => (
+        {shownItems.map((item) => (
           <AgendaRow key={item.id} item={item} />
         ))}
-        {dueItems.length === 0 && <NothingDueRow nextItem={upcoming[0]} />}
+        {hiddenCount > 0 && (
+          <ListRow title={`${formatInteger(hiddenCount)} more`} onPress={seeAllAction.onPress} />
+        )}
+        {dueCount === 0 && <NothingDueRow nextItem={upcoming[0]} />}
       </RowCard>
     </>
   );

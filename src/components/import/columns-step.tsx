@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import without from 'lodash/without';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -37,7 +38,9 @@ export function ColumnsStep({ draft, actions }: ColumnsStepProps): ReactNode {
     ...column,
     field: mapping[column.index] ?? 'unmapped',
   }));
-  const canContinue = hasIdentifyingField(columns.map(({ field }) => field));
+  const fields = columns.map(({ field }) => field);
+  const canContinue = hasIdentifyingField(fields);
+  const hasNameField = hasIdentifyingField(without(fields, 'phone', 'email'));
 
   function setField(columnIndex: number, field: ImportField): void {
     actions.updateDraft({
@@ -81,6 +84,12 @@ export function ColumnsStep({ draft, actions }: ColumnsStepProps): ReactNode {
         <FieldMessage
           tone="error"
           message="Choose a column for the name, company, phone or email."
+        />
+      )}
+      {canContinue && !hasNameField && (
+        <FieldMessage
+          tone="warning"
+          message="No name column is chosen, so leads will be named by their phone or email."
         />
       )}
       <Button

@@ -24,7 +24,11 @@ export function ContactsStep(props: ContactSelectionProps): ReactNode {
   return (
     <Screen header={<ImportHeader step="Choose" />}>
       {status === 'loading' && (
-        <ActivityIndicator aria-label="Loading contacts" color={colors.primary} style={tw`mt-16`} />
+        <ActivityIndicator
+          accessibilityLabel="Loading contacts"
+          color={colors.primary}
+          style={tw`mt-16`}
+        />
       )}
       {(status === 'denied' || status === 'blocked') && (
         <EmptyState

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Announcement } from '@/components/ui/announcement';
 import { Banner } from '@/components/ui/banner';
 import { Card, RowCard } from '@/components/ui/card';
 import { HeroCard } from '@/components/ui/hero-card';
@@ -52,7 +53,8 @@ export function SourceStep({ onFileRead, onChooseContacts }: SourceStepProps): R
   return (
     <Screen header={<ImportHeader step="Choose" />}>
       {refusal ? (
-        <View role="alert" aria-live="assertive">
+        <View role="alert">
+          <Announcement message={refusal} />
           <Banner
             tone="error"
             icon="alert-circle"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
+import { Announcement } from '@/components/ui/announcement';
 import { Banner } from '@/components/ui/banner';
 import { formatCount } from '@/domain/count-format';
 import { findLeadsByEmail, findLeadsByPhone } from '@/domain/duplicate-leads';
@@ -38,21 +38,24 @@ export function DuplicateNotice({ name, leadId }: DuplicateNoticeProps): ReactNo
 
   const displayName = getDisplayName(duplicate);
   const hasOthers = others.length > 0;
+  const title = hasOthers
+    ? `${displayName} and ${formatCount(others.length, 'other')}`
+    : displayName;
+  const message = `already ${hasOthers ? 'have' : 'has'} this ${noun}`;
   return (
-    <View aria-live="polite">
+    <>
+      <Announcement message={`${title} ${message}`} />
       <Banner
         tone="warning"
         icon="copy-outline"
-        title={
-          hasOthers ? `${displayName} and ${formatCount(others.length, 'other')}` : displayName
-        }
-        message={`already ${hasOthers ? 'have' : 'has'} this ${noun}`}
+        title={title}
+        message={message}
         action={{
           label: 'View lead',
           // The form stays mounted below the lead, with what was typed.
           onPress: () => navigation.navigate('LeadDetail', { leadId: duplicate.id }),
         }}
       />
-    </View>
+    </>
   );
 }

@@ -8,7 +8,9 @@ import { SectionHeader } from '@/components/ui/section-header';
 import type { LeadFormValues } from '@/domain/lead-form';
 import { FOLLOW_UP_DATES, QUICK_DATES } from '@/domain/quick-dates';
 
-export function FollowUpField(): ReactNode {
+import { PlannedItemNote } from './planned-item-note';
+
+export function FollowUpField({ leadId }: { leadId: string }): ReactNode {
   const { field } = useController<LeadFormValues, 'nextFollowUpAt'>({ name: 'nextFollowUpAt' });
   // The store's `now` advances only when an item falls due, which is too coarse for the warning.
   const [lastChangeTime, setLastChangeTime] = useState(() => Date.now());
@@ -46,6 +48,7 @@ export function FollowUpField(): ReactNode {
           <DateTimeBoxes value={dueTime} onChange={setDueTime} />
         </Field>
       )}
+      <PlannedItemNote leadId={leadId} followUpAt={field.value} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/touchable';
 import {
   getDisplayName,
   getSecondaryName,
+  isOpenStatus,
   PRIORITY_NAMES,
   STATUS_NAMES,
   type Lead,
@@ -43,11 +44,12 @@ interface FollowUpSummary {
   isOverdue: boolean;
 }
 
-function useFollowUpSummary(dueTime: number | undefined): FollowUpSummary {
-  const { formatDate, formatDayAndTime } = useDateFormatter();
+function useFollowUpSummary(lead: Lead, dueTime: number | undefined): FollowUpSummary {
+  const { formatDate, formatDay, formatDayAndTime } = useDateFormatter();
   const now = useNow();
   if (dueTime === undefined) {
-    const text = 'No follow-up';
+    const closingDay = formatDay(Date.parse(lead.statusChangedAt), now);
+    const text = isOpenStatus(lead.status) ? 'No follow-up' : `Closed · ${closingDay}`;
     return { text, spokenText: text, isOverdue: false };
   }
   const isWithinOneDay = Math.abs(differenceInCalendarDays(dueTime, now)) <= 1;
@@ -88,7 +90,7 @@ export function LeadCard({ lead, dueTime }: LeadCardProps): ReactNode {
   const isTextLarge = useIsTextLarge();
   const isWindowNarrow = useIsWindowNarrow();
   const formatMoney = useMoneyFormatter();
-  const followUp = useFollowUpSummary(dueTime);
+  const followUp = useFollowUpSummary(lead, dueTime);
   const name = getDisplayName(lead);
   const secondaryName = getSecondaryName(lead);
   const valueText = lead.estimatedValue === undefined ? '' : formatMoney(lead.estimatedValue);

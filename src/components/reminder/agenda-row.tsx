@@ -13,6 +13,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { getItemType, type AgendaItem } from '@/domain/agenda';
 import { getItemSummary } from '@/domain/agenda-text';
 import { getDisplayName } from '@/domain/lead';
+import { isRepeating } from '@/domain/recurrence';
 import { REMINDER_TYPE_NAMES } from '@/domain/reminder';
 import { useAgendaActions } from '@/hooks/use-agenda-actions';
 import { useNow } from '@/hooks/use-app-state';
@@ -58,7 +59,7 @@ function LeadingControl({ item, isOverdue }: { item: AgendaItem; isOverdue: bool
       onPress={() => startContact(item.lead, 'call', item)}
       style={style}
     >
-      <View style={tw`rounded-full border-[1.5px] border-${tone}`}>
+      <View style={tw.style(`rounded-full border-[1.5px] border-${tone}`)}>
         <IconTile name="call" tone={tone} size={37} shape="circle" />
       </View>
     </Touchable>
@@ -85,6 +86,8 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
   const title = isOnLeadScreen ? typeName : getDisplayName(item.lead);
   const summary = getItemSummary(item);
   const hasSummary = summary !== title;
+  // Without a message, the summary itself names the repeat.
+  const hasRepeatIcon = isRepeating(item.reminder) && Boolean(item.reminder.message);
   const isOverdue = item.dueTime < now;
   const dueText =
     isSameDay(item.dueTime, now) && !isOnLeadScreen
@@ -100,7 +103,13 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
     <View style={tw`flex-row items-center gap-2 bg-surface pl-3 pr-0.5`}>
       <LeadingControl item={item} isOverdue={isOverdue} />
       <Touchable
-        label={compact([title, isOverdue && 'overdue', dueText, hasSummary && summary]).join(', ')}
+        label={compact([
+          title,
+          isOverdue && 'overdue',
+          dueText,
+          hasSummary && summary,
+          hasRepeatIcon && 'repeats',
+        ]).join(', ')}
         onPress={openItem}
         accessibilityActions={SWIPE_ACTIONS}
         onAccessibilityAction={({ nativeEvent: { actionName } }) => {
@@ -117,6 +126,7 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
             {isOverdue && <Icon name="alert-circle" size={13} color="error" />}
             {isOverdue ? ` ${dueText}` : dueText}
           </Text>
+          {hasRepeatIcon && <Icon name="repeat" size={17} color="textSecondary" />}
           {hasSummary && (
             <Text
               variant="secondary"

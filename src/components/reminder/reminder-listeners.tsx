@@ -34,8 +34,9 @@ export function ReminderListeners({ navigation }: ReminderListenersProps): null 
   function snoozeOccurrence(occurrence: Occurrence): void {
     const item = findOpenItem(store.state.getState().database, occurrence);
     if (!item) return;
-    // An alert that came a day early must not move its item to an earlier time.
-    const time = Math.max(QUICK_DATES.inOneHour.getTime(Date.now()), item.dueTime);
+    // Snoozing an early alert must not move the appointment that it announces.
+    const now = Date.now();
+    const time = now < item.dueTime ? item.dueTime : QUICK_DATES.inOneHour.getTime(now);
     void snooze(occurrence, time);
   }
 

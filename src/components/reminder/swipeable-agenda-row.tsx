@@ -24,7 +24,7 @@ function SwipePanel({ action }: { action: keyof typeof PANELS }): ReactNode {
   const { tw } = useTheme();
   const { label, icon, background, color } = PANELS[action];
   return (
-    <View aria-hidden style={tw`w-24 items-center justify-center gap-0.5 bg-${background}`}>
+    <View aria-hidden style={tw.style(`w-24 items-center justify-center gap-0.5 bg-${background}`)}>
       <Icon name={icon} size={22} color={color} />
       <Text variant="caption" color={color}>
         {label}
@@ -41,7 +41,11 @@ export function SwipeableAgendaRow({ item }: { item: AgendaItem }): ReactNode {
   // The list reuses this row for another item, so the swipe must not outlast its action.
   function handleSwipe(direction: SwipeDirection): void {
     const applyAction = direction === SwipeDirection.RIGHT ? complete : remove;
-    void applyAction(item).then(() => swipeableRef.current?.reset());
+    void applyAction(item).then(() => {
+      swipeableRef.current?.reset();
+      // `reset` leaves the tap-to-close gesture on, which would block the row's buttons.
+      swipeableRef.current?.close();
+    });
   }
 
   return (

@@ -33,7 +33,9 @@ export function Banner({ tone, icon, title, message, action, onDismiss }: Banner
     </Touchable>
   );
   return (
-    <View style={tw`flex-row items-center gap-3 rounded-2xl bg-${tone}-container px-4 py-3`}>
+    <View
+      style={tw.style(`flex-row items-center gap-3 rounded-2xl bg-${tone}-container px-4 py-3`)}
+    >
       <Icon name={icon} size={22} color={tone} />
       <View style={tw`flex-1`}>
         <Text variant="bodyStrong" color={tone}>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useTheme } from '@/theme/theme';
 
+import { Announcement } from './announcement';
 import { OVERLAY_ANIMATION_MS, useOverlay } from './overlay';
 import { Text } from './text';
 
@@ -45,7 +46,8 @@ export function Dialog({ title, message, onDismiss = noop, children }: DialogPro
         style={tw`w-full max-w-100 shrink rounded-3xl border border-border bg-surface`}
       >
         <ScrollView bounces={false} contentContainerStyle={tw`gap-2 p-5`}>
-          <Text role="heading" aria-live="assertive" variant="heading">
+          <Announcement message={title} />
+          <Text role="heading" variant="heading">
             {title}
           </Text>
           {message ? <Text color="textSecondary">{message}</Text> : null}

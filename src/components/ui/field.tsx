@@ -4,6 +4,7 @@ import { View, type ViewStyle } from 'react-native';
 import { useIsTextLarge } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
+import { Announcement } from './announcement';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -15,7 +16,8 @@ interface FieldMessageProps {
 export function FieldMessage({ tone, message }: FieldMessageProps): ReactNode {
   const { tw } = useTheme();
   return (
-    <View role="alert" aria-live="polite" style={tw`flex-row items-start gap-1.5`}>
+    <View role="alert" style={tw`flex-row items-start gap-1.5`}>
+      <Announcement message={message} />
       <Icon
         name={tone === 'error' ? 'alert-circle' : 'information-circle'}
         size={17}

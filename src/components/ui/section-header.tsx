@@ -23,7 +23,7 @@ export function SectionHeader({
   const { tw } = useTheme();
   return (
     <View style={tw`min-h-6 flex-row items-center gap-2`}>
-      <View style={tw`h-3.5 w-[3px] rounded-full bg-${tone}`} />
+      <View style={tw.style(`h-3.5 w-[3px] rounded-full bg-${tone}`)} />
       <Text
         role="heading"
         variant="section"

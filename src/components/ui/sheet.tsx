@@ -17,6 +17,7 @@ import { useTheme } from '@/theme/theme';
 
 import { OVERLAY_ANIMATION_MS, useOverlay } from './overlay';
 import { Text } from './text';
+import { hideToast } from './toast';
 import { useDialogs } from './use-dialogs';
 
 const ANIMATION_CONFIG = { duration: OVERLAY_ANIMATION_MS };
@@ -109,6 +110,8 @@ export function Sheet(props: SheetProps): ReactNode {
   }
 
   useBackButton(dismiss, isTopmost);
+  // An earlier action's toast would cover the sheet's controls.
+  useEffect(() => hideToast(), []);
   useEffect(() => {
     if (isClosing) sheetRef.current?.forceClose();
   }, [isClosing]);

@@ -22,7 +22,9 @@ export function SwitchRow({ label, icon, value, onChange }: SwitchRowProps): Rea
         {label}
       </Text>
       <Switch
-        aria-label={label}
+        // Unlike `View`, `Switch` does not translate `aria-label` for the phone.
+        accessibilityLabel={label}
+        style={tw`self-center`}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: colors.primary, false: colors.inputBorder }}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { useTabBarClearance } from '@/theme/layout';
@@ -17,9 +17,15 @@ interface ToastAction {
   onPress: PressHandler;
 }
 
-type ToastParameters = ToastConfigParams<{ action?: ToastAction }>;
+interface ToastOptions {
+  /** A second line, such as the name of the lead. */
+  detail?: string;
+  action?: ToastAction;
+}
 
-function ToastCard({ type, text1, props: { action } }: ToastParameters): ReactNode {
+type ToastParameters = ToastConfigParams<ToastOptions>;
+
+function ToastCard({ type, text1, props: { detail, action } }: ToastParameters): ReactNode {
   const { tw, colors } = useTheme();
   const isError = type === 'error';
   return (
@@ -33,14 +39,23 @@ function ToastCard({ type, text1, props: { action } }: ToastParameters): ReactNo
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         color={isError ? 'toastError' : 'toastAction'}
       />
-      <Text variant="bodyMedium" color="onTabBar" style={tw`flex-1 py-3`}>
-        {text1}
-      </Text>
+      <View style={tw`flex-1 py-2.5`}>
+        <Text variant="bodyMedium" color="onTabBar">
+          {text1}
+        </Text>
+        {detail ? (
+          <Text variant="secondary" color="onTabBarSecondary" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
       {action && (
         <Touchable
           label={action.label}
+          // The toast's swipe handler would take over a press that moves by more than 2 points.
+          cancelable={false}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
           style={tw`-mr-2 min-h-11 justify-center px-2`}
@@ -65,16 +80,22 @@ export function ToastHost(): ReactNode {
   return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useTabBarClearance()} />;
 }
 
-function showMessage(type: 'success' | 'error', message: string, action?: ToastAction): void {
-  const visibilityTime = action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS;
-  Toast.show({ type, text1: message, props: { action }, visibilityTime });
+function showMessage(type: 'success' | 'error', message: string, options: ToastOptions): void {
+  // On Android the keyboard would cover the toast.
+  if (type === 'error' || options.action) Keyboard.dismiss();
+  const visibilityTime = options.action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS;
+  Toast.show({ type, text1: message, props: options, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function showToast(message: string, action?: ToastAction): void {
-  showMessage('success', message, action);
+export function showToast(message: string, options: ToastOptions = {}): void {
+  showMessage('success', message, options);
 }
 
-export function showErrorToast(message: string, action?: ToastAction): void {
-  showMessage('error', message, action);
+export function showErrorToast(message: string, options: ToastOptions = {}): void {
+  showMessage('error', message, options);
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }

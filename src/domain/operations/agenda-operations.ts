@@ -33,8 +33,14 @@ export function completeItem(occurrence: Occurrence): Operation {
     const updated = item.reminder
       ? withReminder(database, completeReminder(item.reminder, occurrence.dueTime, context.now))
       : withFollowUp(database, item.lead);
-    const detail = `${REMINDER_TYPE_NAMES[getItemType(item)]} done`;
-    return logActivity({ leadId: item.leadId, kind: 'reminder_done', detail })(updated, context);
+    const type = getItemType(item);
+    const logCompletion = logActivity({
+      leadId: item.leadId,
+      kind: 'reminder_done',
+      detail: `${REMINDER_TYPE_NAMES[type]} done`,
+      channel: type === 'followup' ? undefined : type,
+    });
+    return logCompletion(updated, context);
   };
 }
 

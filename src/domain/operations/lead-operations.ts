@@ -2,12 +2,12 @@ import { getRecordsOfLead } from '@/domain/collection';
 import { findLead, withoutRecords, withRecords, type Database } from '@/domain/database';
 import { getLabelName } from '@/domain/label';
 import type { Lead } from '@/domain/lead';
-import { isRepeating } from '@/domain/recurrence';
 
 import { logActivity } from './activity-operations';
 import { combineOperations, type Operation, type OperationContext } from './operation';
 import {
   editReminder,
+  isSnoozedSeries,
   sharesFollowUp,
   withFollowUp,
   withoutReminder,
@@ -89,8 +89,7 @@ function moveFollowUp(leadId: string, dueAt: string | undefined): Operation {
     const reminders = getRecordsOfLead(database.reminders, leadId);
     const reminder = reminders.find((candidate) => sharesFollowUp(candidate, lead));
     if (!reminder) return withFollowUp(database, lead, dueAt);
-    if (isRepeating(reminder) && reminder.snoozedUntil) {
-      // The follow-up shares one snoozed occurrence, so the series stays as it is.
+    if (isSnoozedSeries(reminder)) {
       return dueAt
         ? withReminder(database, { ...reminder, snoozedUntil: dueAt })
         : withFollowUp(database, lead);

@@ -2,6 +2,7 @@ import { findRecord, listRecords } from '@/domain/collection';
 import { findLead, withoutRecords, withRecords, type Database } from '@/domain/database';
 import type { Lead } from '@/domain/lead';
 import { withNotificationId } from '@/domain/notification-schedule';
+import { isRepeating } from '@/domain/recurrence';
 import {
   getCurrentDueAt,
   isAlertTimeMissed,
@@ -25,6 +26,11 @@ interface ReminderInput extends ReminderKey {
 
 export function sharesFollowUp(reminder: Reminder, lead: Lead): boolean {
   return !reminder.done && getCurrentDueAt(reminder) === lead.nextFollowUpAt;
+}
+
+/** A follow-up that such a reminder shares is one occurrence: editing it leaves the series. */
+export function isSnoozedSeries(reminder: Reminder): boolean {
+  return isRepeating(reminder) && reminder.snoozedUntil !== undefined;
 }
 
 export function withFollowUp(database: Database, lead: Lead, nextFollowUpAt?: string): Database {

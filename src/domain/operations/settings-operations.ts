@@ -1,5 +1,5 @@
 import { haveRecordsChanged, type Database } from '@/domain/database';
-import type { Settings } from '@/domain/settings';
+import type { Settings, ViewSettings } from '@/domain/settings';
 
 import type { Operation } from './operation';
 
@@ -11,6 +11,10 @@ function withSettings(database: Database, fields: Partial<Settings>): Database {
 
 export function updateSettings(fields: Partial<Preferences>): Operation {
   return (database) => withSettings(database, fields);
+}
+
+export function updateViewSettings(fields: Partial<ViewSettings>): Operation {
+  return (database) => withSettings(database, { views: { ...database.settings.views, ...fields } });
 }
 
 /** Records a backup of `backedUp`. Records that have changed since still count as not backed up. */

@@ -50,7 +50,8 @@ export function useImportDraft(): [ImportDraft | undefined, ImportDraftActions] 
   const { runWithProgress } = useDialogs();
   const { setLastImport } = useLastImport();
 
-  function startDraft(listName: string, tables: ImportTables, table = tables[0]): void {
+  function startDraft(listName: string, tables: ImportTables, chosenTable?: ImportTable): void {
+    const table = chosenTable ?? tables[0];
     const choices = { formatChoices: {}, commonLabels: {}, includesDuplicates: false };
     setDraft({ listName, tables, table, mapping: mapColumns(table), ...choices });
   }

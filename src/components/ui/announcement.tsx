@@ -1,0 +1,8 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `message` when it appears or changes. iOS has no live regions. */
+export function Announcement({ message }: { message: string }): null {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return null;
+}
