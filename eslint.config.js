@@ -37,6 +37,14 @@ function restrictImports(files, { patterns = [], paths = [] }) {
   return { files, rules: { 'no-restricted-imports': ['error', options] } };
 }
 
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+  pathGroups: [{ pattern: '{@,@dev,@test}/**', group: 'internal' }],
+  pathGroupsExcludedImportTypes: ['builtin'],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+  'newlines-between': 'always',
+};
+
 const UI_LAYERS = ['screens', 'components', 'hooks', 'theme', 'navigation'];
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
@@ -50,6 +58,7 @@ const MISSING_IN_HERMES = [
 module.exports = defineConfig([
   globalIgnores(['build/', 'android/', 'ios/', 'coverage/', '**/.expo/']),
   expoConfig,
+  { rules: { 'import/order': ['error', IMPORT_ORDER] } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['index.ts', 'app.config.ts', '{src,dev,plugins}/**/*.{ts,tsx}'],

@@ -12,8 +12,8 @@ import { StackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { findLead } from '@/domain/database';
 import type { Lead } from '@/domain/lead';
+import { useLeadForm } from '@/hooks/lead/use-lead-form';
 import { useAppState } from '@/hooks/use-app-state';
-import { useLeadForm } from '@/hooks/use-lead-form';
 import type { StackParameters } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { EXPORT_FORMATS } from '@/components/backup/export-formats';
 import { RestoreBackupButton } from '@/components/backup/restore-backup-button';
-import { useExport } from '@/components/backup/use-export';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
@@ -11,6 +10,7 @@ import { showErrorToast } from '@/components/ui/toast';
 import { useDialogs } from '@/components/ui/use-dialogs';
 import { formatCount } from '@/domain/count-format';
 import { createDatabase } from '@/domain/database';
+import { useExport } from '@/hooks/backup/use-export';
 import { useAppState, useStore } from '@/hooks/use-app-state';
 import { useTheme } from '@/theme/theme';
 

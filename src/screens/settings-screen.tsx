@@ -6,9 +6,9 @@ import { LeadsSection } from '@/components/settings/leads-section';
 import { PermissionsSection } from '@/components/settings/permissions-section';
 import { PrivacyCard } from '@/components/settings/privacy-card';
 import { RemindersSection } from '@/components/settings/reminders-section';
-import { useCalendarAccess } from '@/components/settings/use-calendar-access';
 import { TabHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
+import { useCalendarAccess } from '@/hooks/settings/use-calendar-access';
 
 export function SettingsScreen(): ReactNode {
   const calendarAccess = useCalendarAccess();

@@ -5,7 +5,7 @@ import { chooseFile, openImport, openPreview, readLeadNames } from '@test/suppor
 import { renderApp } from '@test/support/render-app';
 
 const CLIENT_LIST = `Spring fair
-Name;Firm;Mobile;E-mail;Stage;Worth;City
+Name;Firm;Mobile;E-mail;Stage;Could bring;City
 Zoë Müller;Linden Studio;07700 900701;zoe@example.com;Qualified;1.250,50;Leeds
 Bruno Costa;;4,47701E+11;bruno@example.com;Open;;
 Mara;Birch Ltd;+44 7700 900123;;;;`;
@@ -16,7 +16,7 @@ test('workflow: import a spreadsheet and find its leads in the list', async () =
   await openImport(app);
   await chooseFile(app, CLIENT_LIST);
   expect(screen.getByText('Linden Studio')).toBeOnTheScreen();
-  await app.press('Column Worth: Keep in a note');
+  await app.press('Column Could bring: Keep in a note');
   await app.press('Estimated value');
   await app.press('Preview leads');
   expect(screen.getByText('1 duplicate skipped · 1 row to check')).toBeOnTheScreen();

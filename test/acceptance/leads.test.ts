@@ -22,7 +22,7 @@ function disableNetwork() {
   return connect;
 }
 
-it('acceptance 2: an added lead is listed as New and its timeline shows its creation', async () => {
+test('acceptance 2: an added lead is listed as New and its timeline shows its creation', async () => {
   const app = await renderNewLeadForm();
 
   await app.type('First name', 'Mara');
@@ -37,7 +37,7 @@ it('acceptance 2: an added lead is listed as New and its timeline shows its crea
   expect(row.getByText('£5,000')).toBeOnTheScreen();
 });
 
-it('acceptance 3: searching for "birch" lists only Mara', async () => {
+test('acceptance 3: searching for "birch" lists only Mara', async () => {
   const leads = [
     buildLead({ firstName: 'Mara', company: 'Birch Ltd' }),
     buildLead({ firstName: 'Jonas', company: 'Alder Homes' }),
@@ -49,7 +49,7 @@ it('acceptance 3: searching for "birch" lists only Mara', async () => {
   expect(listLeadNames()).toEqual(['Mara']);
 });
 
-it('acceptance 4: filtering by High and Interested lists only leads that match both', async () => {
+test('acceptance 4: filtering by High and Interested lists only leads that match both', async () => {
   const leads = [
     buildLead({ firstName: 'Mara', priority: 'high', status: 'interested' }),
     buildLead({ firstName: 'Jonas', priority: 'high', status: 'new' }),
@@ -67,7 +67,7 @@ it('acceptance 4: filtering by High and Interested lists only leads that match b
   expect(listLeadNames()).toEqual(['Mara']);
 });
 
-it('acceptance 11: a lead is added, edited and deleted with no network', async () => {
+test('acceptance 11: a lead is added, edited and deleted with no network', async () => {
   const connect = disableNetwork();
   const app = await renderNewLeadForm();
 
@@ -86,7 +86,7 @@ it('acceptance 11: a lead is added, edited and deleted with no network', async (
   expect(connect).not.toHaveBeenCalled();
 });
 
-it('workflow: a named lead is added in 3 taps from the Leads tab', async () => {
+test('workflow: a named lead is added in 3 taps from the Leads tab', async () => {
   const app = await renderLeadsTab({ data: { leads: [buildLead()] } });
   app.tapCount = 0;
 
@@ -106,7 +106,7 @@ describe('duplicates', () => {
     ],
   };
 
-  it.each([
+  test.each([
     ['Phone', '+44 7700 900123', 'already has this number'],
     ['Email', 'Mara@Birch.example', 'already has this email'],
   ])('workflow: typing a known %s names the lead that has it', async (label, text, notice) => {
@@ -118,7 +118,7 @@ describe('duplicates', () => {
     expect(screen.getByText(notice)).toBeOnTheScreen();
   });
 
-  it('workflow: viewing the duplicate keeps the typed form', async () => {
+  test('workflow: viewing the duplicate keeps the typed form', async () => {
     const app = await renderNewLeadForm({ data });
     await app.type('First name', 'Noor');
     await app.type('Phone', '+44 7700 900123');
@@ -131,7 +131,7 @@ describe('duplicates', () => {
     expect(screen.getByLabelText('Phone')).toHaveDisplayValue('+44 7700 900123');
   });
 
-  it('workflow: a duplicate can still be saved', async () => {
+  test('workflow: a duplicate can still be saved', async () => {
     const app = await renderNewLeadForm({ data });
     await app.type('First name', 'Noor');
     await app.type('Phone', '+44 7700 900123');
@@ -141,7 +141,7 @@ describe('duplicates', () => {
     expect((await app.readStoredData()).leads).toHaveLength(2);
   });
 
-  it('workflow: search finds a national number by its international form', async () => {
+  test('workflow: search finds a national number by its international form', async () => {
     const leads = [...data.leads, buildLead({ firstName: 'Jonas', phone: '07700 900456' })];
     const app = await renderLeadsTab({ data: { leads } });
 

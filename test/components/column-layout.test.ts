@@ -5,22 +5,22 @@ function layOutValues(values: number[]) {
   return layOutColumns(columns, 324, 1);
 }
 
-it('scales bars to the highest value and keeps a zero visible', () => {
+test('scales bars to the highest value and keeps a zero visible', () => {
   expect(layOutValues([20, 10, 0]).bars.map((bar) => bar.height)).toEqual([96, 48, 2]);
 });
 
-it('labels every one of 8 columns', () => {
+test('labels every one of 8 columns', () => {
   const layout = layOutValues(Array(8).fill(12));
 
   expect(layout.hasValueLabels).toBe(true);
   expect(layout.axisLabels).toHaveLength(8);
 });
 
-it('omits value labels that would overlap', () => {
+test('omits value labels that would overlap', () => {
   expect(layOutValues(Array(52).fill(12)).hasValueLabels).toBe(false);
 });
 
-it('skips axis labels that would overlap, and keeps the last', () => {
+test('skips axis labels that would overlap, and keeps the last', () => {
   const { axisLabels } = layOutValues(Array(52).fill(12));
 
   expect(axisLabels.map((label) => label.index)).toEqual([6, 15, 24, 33, 42, 51]);

@@ -22,7 +22,7 @@ describe('filterLeads', () => {
     buildLead({ firstName: 'Di', status: 'lost', priority: 'low', sourceId: 'web' }),
   ];
 
-  it.each<[string, Partial<LeadFilter>, string[]]>([
+  test.each<[string, Partial<LeadFilter>, string[]]>([
     ['matches every lead with empty lists', { statuses: [] }, ['Ada', 'Ben', 'Cy', 'Di']],
     ['matches any value of one list', { statuses: ['new', 'lost'] }, ['Ada', 'Di']],
     ['requires every list to match', { statuses: ['interested'], priorities: ['high'] }, ['Ben']],
@@ -34,7 +34,7 @@ describe('filterLeads', () => {
     expect(listMatchingNames({ leads }, filter)).toEqual(expectedNames);
   });
 
-  it('includes a lead created exactly at createdSince', () => {
+  test('includes a lead created exactly at createdSince', () => {
     const earlier = buildLead({ firstName: 'Ada', createdAt: '2027-01-01T08:59:59.999Z' });
     const exact = buildLead({ firstName: 'Ben', createdAt: '2027-01-01T09:00:00.000Z' });
 
@@ -47,24 +47,24 @@ describe('filterLeads', () => {
 describe('filterLeads with attention no-follow-up', () => {
   const filter = { attention: 'no-follow-up' } as const;
 
-  it('excludes a lead with a follow-up date', () => {
+  test('excludes a lead with a follow-up date', () => {
     const lead = buildLead({ nextFollowUpAt: '2027-01-20T09:00:00.000Z' });
     expect(listMatchingNames({ leads: [lead] }, filter)).toEqual([]);
   });
 
-  it('excludes a lead with an open reminder', () => {
+  test('excludes a lead with an open reminder', () => {
     const lead = buildLead();
     const reminders = [buildReminder(lead)];
     expect(listMatchingNames({ leads: [lead], reminders }, filter)).toEqual([]);
   });
 
-  it('includes a lead whose only reminder is done', () => {
+  test('includes a lead whose only reminder is done', () => {
     const lead = buildLead();
     const reminders = [buildReminder(lead, { done: true })];
     expect(listMatchingNames({ leads: [lead], reminders }, filter)).toEqual(['Mara']);
   });
 
-  it('excludes closed leads', () => {
+  test('excludes closed leads', () => {
     const leads = [buildLead({ status: 'converted' }), buildLead({ status: 'lost' })];
     expect(listMatchingNames({ leads }, filter)).toEqual([]);
   });
@@ -74,7 +74,7 @@ describe('filterLeads with attention no-recent-contact', () => {
   const filter = { attention: 'no-recent-contact' } as const;
   const createdAt = '2026-11-01T09:00:00.000Z';
 
-  it('counts the 14 days from creation for a lead that was never contacted', () => {
+  test('counts the 14 days from creation for a lead that was never contacted', () => {
     const leads = [
       buildLead({ firstName: 'Ada', createdAt: '2026-12-31T10:00:00.000Z' }),
       buildLead({ firstName: 'Ben', createdAt: '2026-12-31T10:00:00.001Z' }),
@@ -82,7 +82,7 @@ describe('filterLeads with attention no-recent-contact', () => {
     expect(listMatchingNames({ leads }, filter)).toEqual(['Ada']);
   });
 
-  it('counts the 14 days from the latest logged contact', () => {
+  test('counts the 14 days from the latest logged contact', () => {
     const ada = buildLead({ firstName: 'Ada', createdAt });
     const ben = buildLead({ firstName: 'Ben', createdAt });
     const activities = [
@@ -93,20 +93,20 @@ describe('filterLeads with attention no-recent-contact', () => {
     expect(listMatchingNames({ leads: [ada, ben], activities }, filter)).toEqual(['Ada']);
   });
 
-  it('does not count an edit as a contact', () => {
+  test('does not count an edit as a contact', () => {
     const lead = buildLead({ createdAt });
     const activities = [buildActivity(lead, { kind: 'edited', at: '2027-01-13T09:00:00.000Z' })];
     expect(listMatchingNames({ leads: [lead], activities }, filter)).toEqual(['Mara']);
   });
 
-  it('excludes closed leads', () => {
+  test('excludes closed leads', () => {
     const leads = [buildLead({ status: 'lost', createdAt })];
     expect(listMatchingNames({ leads }, filter)).toEqual([]);
   });
 });
 
 describe('normalizeFilter', () => {
-  it('drops the ids of deleted labels', () => {
+  test('drops the ids of deleted labels', () => {
     const labels = { sources: [{ id: 'web', name: 'Website' }], categories: [] };
 
     const filter = normalizeFilter(

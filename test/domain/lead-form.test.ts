@@ -15,27 +15,27 @@ function getErrors(typedValues: Partial<LeadFormValues>, lead?: Lead): Record<st
 }
 
 describe('a new lead', () => {
-  it.each([{ firstName: 'Mara' }, { company: 'Birch Ltd' }])('accepts %j alone', (values) => {
+  test.each([{ firstName: 'Mara' }, { company: 'Birch Ltd' }])('accepts %j alone', (values) => {
     expect(parseForm(values).data).toStrictEqual(values);
   });
 
-  it.each([{}, { lastName: 'Lindqvist' }, { firstName: ' \u200b' }])('rejects %j', (values) => {
+  test.each([{}, { lastName: 'Lindqvist' }, { firstName: ' \u200b' }])('rejects %j', (values) => {
     expect(getErrors(values)).toEqual({ firstName: 'Enter a first name or a company' });
   });
 
-  it('reports every invalid field at once', () => {
+  test('reports every invalid field at once', () => {
     const errors = getErrors({ phone: '12', email: 'mara@birch', estimatedValue: 'many' });
 
     expect(Object.keys(errors).sort()).toEqual(['email', 'estimatedValue', 'firstName', 'phone']);
   });
 
-  it('drops invisible characters', () => {
+  test('drops invisible characters', () => {
     const values = { firstName: '\u200bMara ', phone: '\u202a07700 900123\u202c' };
 
     expect(parseForm(values).data).toEqual({ firstName: 'Mara', phone: '07700 900123' });
   });
 
-  it.each([
+  test.each([
     ['-5', 'Enter 0 or more'],
     ['1,12', 'Enter a number like 1250.50'],
     ['1000000000', 'Enter 999999999.99 or less'],
@@ -45,11 +45,11 @@ describe('a new lead', () => {
     });
   });
 
-  it('keeps a value of zero', () => {
+  test('keeps a value of zero', () => {
     expect(parseForm({ firstName: 'Mara', estimatedValue: '0' }).data?.estimatedValue).toBe(0);
   });
 
-  it.each([
+  test.each([
     ['company', 200],
     ['sourceName', 40],
   ])('limits %s to %d characters', (name, maxLength) => {
@@ -60,19 +60,19 @@ describe('a new lead', () => {
 });
 
 describe('an existing lead', () => {
-  it('outputs the changed fields only', () => {
+  test('outputs the changed fields only', () => {
     const lead = buildLead({ company: 'Birch  Ltd', estimatedValue: 12.345, sourceId: 'web' });
 
     expect(parseForm({ priority: 'high' }, lead).data).toStrictEqual({ priority: 'high' });
   });
 
-  it('does not validate an unchanged field', () => {
+  test('does not validate an unchanged field', () => {
     const lead = buildLead({ phone: 'ask reception' });
 
     expect(getErrors({ lastName: 'Lindqvist' }, lead)).toEqual({});
   });
 
-  it('outputs undefined for a cleared field', () => {
+  test('outputs undefined for a cleared field', () => {
     const lead = buildLead({ company: 'Birch Ltd', estimatedValue: 5000, sourceId: 'web' });
 
     const { data } = parseForm({ company: '', estimatedValue: '', sourceName: '' }, lead);
@@ -84,7 +84,7 @@ describe('an existing lead', () => {
     });
   });
 
-  it('rejects clearing the only name', () => {
+  test('rejects clearing the only name', () => {
     const lead = buildLead({ firstName: '', company: 'Birch Ltd' });
 
     expect(getErrors({ company: '' }, lead)).toEqual({
@@ -92,7 +92,7 @@ describe('an existing lead', () => {
     });
   });
 
-  it('shows the value with the decimal separator of the phone', () => {
+  test('shows the value with the decimal separator of the phone', () => {
     const values = getLeadFormValues(buildLead({ estimatedValue: 1250.5 }), LABELS, ',');
 
     expect(values.estimatedValue).toBe('1250,50');

@@ -5,7 +5,7 @@ import {
   isValidPhone,
 } from '@/domain/lead-rules';
 
-it.each([
+test.each([
   [{ firstName: 'Mara' }, true],
   [{ firstName: '', company: 'Birch Ltd' }, true],
   [{ firstName: '', company: '' }, false],
@@ -13,7 +13,7 @@ it.each([
   expect(hasRequiredName(lead)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['mara@birch.example', true],
   ["o'brien+sales@mail.birch.example", true],
   ['zoë@bücher.example', true],
@@ -27,11 +27,11 @@ it.each([
   expect(isValidEmail(email)).toBe(expected);
 });
 
-it('rejects an email of more than 254 characters', () => {
+test('rejects an email of more than 254 characters', () => {
   expect(isValidEmail(`${'a'.repeat(241)}@birch.example`)).toBe(false);
 });
 
-it.each([
+test.each([
   ['12345', true],
   ['+44 (0)20 7946-0123', true],
   ['1'.repeat(20), true],
@@ -43,7 +43,7 @@ it.each([
   expect(isValidPhone(phone)).toBe(expected);
 });
 
-it.each([
+test.each([
   [0, true],
   [999_999_999.99, true],
   [-0.01, false],

@@ -14,11 +14,11 @@ async function isMatch(fields: Partial<Lead>, query: string, region = 'GB'): Pro
 afterEach(() => jest.restoreAllMocks());
 
 describe('text search', () => {
-  it.each(['firstName', 'lastName', 'company', 'email'])('matches %s', async (field) => {
+  test.each(['firstName', 'lastName', 'company', 'email'])('matches %s', async (field) => {
     expect(await isMatch({ [field]: 'Silverbirch' }, 'BIRCH')).toBe(true);
   });
 
-  it('matches the notes of their own lead only', async () => {
+  test('matches the notes of their own lead only', async () => {
     const [mara, jonas] = [buildLead(), buildLead({ firstName: 'Jonas' })];
     const notes = [buildNote(jonas, { body: 'Wants a garden' })];
 
@@ -27,7 +27,7 @@ describe('text search', () => {
     expect([...leadIds]).toEqual([jonas.id]);
   });
 
-  it.each([
+  test.each([
     ['Łukasz', 'lukasz'],
     ['Lukasz', 'ŁUKASZ'],
     ['Nguyễn', 'nguyen'],
@@ -39,30 +39,30 @@ describe('text search', () => {
     expect(await isMatch({ firstName }, query)).toBe(true);
   });
 
-  it('matches words in any order across fields', async () => {
+  test('matches words in any order across fields', async () => {
     expect(await isMatch({ firstName: 'Mara', company: 'Birch Ltd' }, ' birch  mara ')).toBe(true);
   });
 
-  it('requires every word', async () => {
+  test('requires every word', async () => {
     expect(await isMatch({ firstName: 'Mara', company: 'Birch Ltd' }, 'mara cedar')).toBe(false);
   });
 
-  it('does not match one word across two fields', async () => {
+  test('does not match one word across two fields', async () => {
     expect(await isMatch({ firstName: 'Mara', lastName: 'Lind' }, 'maralind')).toBe(false);
   });
 
-  it('ignores invisible characters in the query', async () => {
+  test('ignores invisible characters in the query', async () => {
     expect(await isMatch({ firstName: 'Mara' }, '\u202ama\u200bra\u202c')).toBe(true);
   });
 
-  it.each(['.*', 'm.ra', '[a-z]', '(', '\\', '+', '-'])(
+  test.each(['.*', 'm.ra', '[a-z]', '(', '\\', '+', '-'])(
     'treats %s as literal text',
     async (query) => {
       expect(await isMatch({ firstName: 'Mara', phone: '07700 900123' }, query)).toBe(false);
     },
   );
 
-  it('finds a lead by any name that it has', async () => {
+  test('finds a lead by any name that it has', async () => {
     await fc.assert(
       fc.asyncProperty(fc.string({ unit: 'grapheme-composite' }), async (firstName) => {
         expect(await isMatch({ firstName }, firstName)).toBe(true);
@@ -73,7 +73,7 @@ describe('text search', () => {
 });
 
 describe('phone search', () => {
-  it.each([
+  test.each([
     ['07700 900123', '7700900123'],
     ['07700900123', '077 00 90-01-23'],
     ['07700900123', '+44 7700 900123'],
@@ -89,7 +89,7 @@ describe('phone search', () => {
     expect(await isMatch({ phone }, query)).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['07700 900123', '07700 900124'],
     ['+44 7700 900123', '+33 7700 900123'],
     ['+44 7711 555123', '0555'],
@@ -98,17 +98,17 @@ describe('phone search', () => {
     expect(await isMatch({ phone }, query)).toBe(false);
   });
 
-  it('combines a spaced number with a name', async () => {
+  test('combines a spaced number with a name', async () => {
     expect(await isMatch({ phone: '07700900123' }, '+44 7700 900123 mara')).toBe(true);
   });
 
-  it('matches numbers in text fields too', async () => {
+  test('matches numbers in text fields too', async () => {
     expect(await isMatch({ company: 'Studio 54 since 1977' }, '1977 54')).toBe(true);
   });
 });
 
 describe('search index', () => {
-  it('reflects an edited lead', async () => {
+  test('reflects an edited lead', async () => {
     const lead = buildLead({ company: 'Birch' });
     const database = buildDatabase({ leads: [lead] });
     await searchLeads(database, 'mara');
@@ -119,7 +119,7 @@ describe('search index', () => {
     expect((await searchLeads(edited, 'cedar')).size).toBe(1);
   });
 
-  it('reflects a deleted note', async () => {
+  test('reflects a deleted note', async () => {
     const lead = buildLead();
     const notes = [buildNote(lead, { body: 'Wants a garden' })];
     const database = buildDatabase({ leads: [lead], notes });
@@ -130,7 +130,7 @@ describe('search index', () => {
     expect(leadIds.size).toBe(0);
   });
 
-  it('does not read the text of an indexed note again', async () => {
+  test('does not read the text of an indexed note again', async () => {
     const lead = buildLead();
     const readBody = jest.fn(() => 'Wants a garden');
     const note = Object.defineProperty(buildNote(lead), 'body', { get: readBody });
@@ -142,7 +142,7 @@ describe('search index', () => {
     expect(readBody).toHaveBeenCalledTimes(1);
   });
 
-  it('lets timers run during a slow search', async () => {
+  test('lets timers run during a slow search', async () => {
     let time = 0;
     jest.spyOn(performance, 'now').mockImplementation(() => (time += 5));
     const timerCallback = jest.fn();

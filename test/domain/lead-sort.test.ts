@@ -8,7 +8,7 @@ function listSortedNames(leads: Lead[], sort: LeadSort, reminders: Reminder[] = 
   return sortLeads(leads, sort, database).map((lead) => lead.firstName || lead.company);
 }
 
-it('sorts by the earliest agenda item, and puts leads with none last', () => {
+test('sorts by the earliest agenda item, and puts leads with none last', () => {
   const ada = buildLead({ firstName: 'Ada' });
   const ben = buildLead({ firstName: 'Ben', nextFollowUpAt: '2027-01-16T09:00:00.000Z' });
   const cy = buildLead({ firstName: 'Cy', nextFollowUpAt: '2027-01-20T09:00:00.000Z' });
@@ -20,7 +20,7 @@ it('sorts by the earliest agenda item, and puts leads with none last', () => {
   expect(listSortedNames([ada, ben, cy], 'follow-up', reminders)).toEqual(['Cy', 'Ben', 'Ada']);
 });
 
-it('puts a closed lead after an open one when neither has a follow-up', () => {
+test('puts a closed lead after an open one when neither has a follow-up', () => {
   const closedLead = buildLead({
     firstName: 'Ada',
     status: 'converted',
@@ -33,7 +33,7 @@ it('puts a closed lead after an open one when neither has a follow-up', () => {
   ]);
 });
 
-it.each<LeadSort>(['updated', 'follow-up', 'value'])(
+test.each<LeadSort>(['updated', 'follow-up', 'value'])(
   'puts the latest update first among equal leads when sorting by %s',
   (sort) => {
     const leads = [
@@ -44,7 +44,7 @@ it.each<LeadSort>(['updated', 'follow-up', 'value'])(
   },
 );
 
-it('sorts by descending value, and puts leads with no value after zero', () => {
+test('sorts by descending value, and puts leads with no value after zero', () => {
   const leads = [
     buildLead({ firstName: 'Ada' }),
     buildLead({ firstName: 'Ben', estimatedValue: 0 }),
@@ -54,14 +54,14 @@ it('sorts by descending value, and puts leads with no value after zero', () => {
   expect(listSortedNames(leads, 'value')).toEqual(['Di', 'Cy', 'Ben', 'Ada']);
 });
 
-it('sorts by name, ignoring case and accents', () => {
+test('sorts by name, ignoring case and accents', () => {
   const leads = ['Zoe', 'Łukasz', 'Émile', 'mara', 'ada'].map((firstName) =>
     buildLead({ firstName }),
   );
   expect(listSortedNames(leads, 'name')).toEqual(['ada', 'Émile', 'Łukasz', 'mara', 'Zoe']);
 });
 
-it('sorts a lead with no first name by its company', () => {
+test('sorts a lead with no first name by its company', () => {
   const leads = [buildLead({ firstName: '', company: 'Oak' }), buildLead({ firstName: 'Mara' })];
   expect(listSortedNames(leads, 'name')).toEqual(['Mara', 'Oak']);
 });

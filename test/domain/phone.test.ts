@@ -1,7 +1,7 @@
 import { isSamePhone, splitPhone } from '@/domain/phone';
 
 describe('isSamePhone', () => {
-  it.each([
+  test.each([
     ['07700 900123', '(07700) 900-123'],
     ['+44 7700 900123', '07700900123'],
     ['+44 (0)20 7946 0123', '020 7946 0123'],
@@ -13,11 +13,11 @@ describe('isSamePhone', () => {
     expect([isSamePhone(first, second), isSamePhone(second, first)]).toEqual([true, true]);
   });
 
-  it('resolves a dialling prefix with regionCode', () => {
+  test('resolves a dialling prefix with regionCode', () => {
     expect(isSamePhone('011 44 7700 900123', '+44 7700 900123', 'US')).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['07700 900123', '07700 900124'],
     ['020 7946 0123', '0121 946 0123'],
     ['+44 7700 900123', '+33 7700 900123'],
@@ -26,13 +26,13 @@ describe('isSamePhone', () => {
     expect(isSamePhone(first, second, 'GB')).toBe(false);
   });
 
-  it('accepts a regionCode that has no numbering plan', () => {
+  test('accepts a regionCode that has no numbering plan', () => {
     expect(isSamePhone('020 7946 0123', '0121 946 0123', 'AQ')).toBe(false);
   });
 });
 
 describe('splitPhone', () => {
-  it.each([
+  test.each([
     ['07700 900123', undefined, '7700900123'],
     ['+44 (0)7700 900123', '44', '7700900123'],
     ['00353 87', '353', '87'],

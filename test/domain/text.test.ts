@@ -1,7 +1,7 @@
 import { cleanMultilineText, cleanPhone, cleanText, foldText } from '@/domain/text';
 
 describe('cleanText', () => {
-  it.each([
+  test.each([
     ['zero-width and bidirectional characters', '\ufeff\u202aMa\u200bra\u202c', 'Mara'],
     ['control characters', 'Ma\0ra\u007f', 'Mara'],
     ['a joiner between Latin letters', 'Ma\u200dra', 'Mara'],
@@ -11,29 +11,29 @@ describe('cleanText', () => {
     expect(cleanText(text)).toBe(expectedText);
   });
 
-  it.each(['علی\u200cرضا', '👩\u200d💼'])('keeps the joiner in %s', (text) => {
+  test.each(['علی\u200cرضا', '👩\u200d💼'])('keeps the joiner in %s', (text) => {
     expect(cleanText(text)).toBe(text);
   });
 });
 
 describe('cleanMultilineText', () => {
-  it('normalizes line breaks and keeps them', () => {
+  test('normalizes line breaks and keeps them', () => {
     expect(cleanMultilineText(' One\r\n\r\nTwo\rThree\n')).toBe('One\n\nTwo\nThree');
   });
 });
 
 describe('cleanPhone', () => {
-  it('replaces typographic dashes and spaces', () => {
+  test('replaces typographic dashes and spaces', () => {
     expect(cleanPhone('\u202d+1\u00a0415\u2011555\u20130100\u202c')).toBe('+1 415-555-0100');
   });
 
-  it.each(['٠١٢٣٩', '۰۱۲۳۹', '０１２３９'])('replaces the digits %s', (text) => {
+  test.each(['٠١٢٣٩', '۰۱۲۳۹', '０１２３９'])('replaces the digits %s', (text) => {
     expect(cleanPhone(text)).toBe('01239');
   });
 });
 
 describe('foldText', () => {
-  it.each([
+  test.each([
     ['MARA', 'mara'],
     ['Łukasz Søren', 'lukasz soren'],
     ['Đặng Nguyễn', 'dang nguyen'],

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { formatTypedAmount, parseTypedAmount } from '@/domain/typed-amount';
 
 describe('parseTypedAmount with a decimal point', () => {
-  it.each([
+  test.each([
     ['5000', 5000],
     ['0', 0],
     ['1.12', 1.12],
@@ -18,7 +18,7 @@ describe('parseTypedAmount with a decimal point', () => {
     expect(parseTypedAmount(text, '.')).toBe(expectedAmount);
   });
 
-  it.each([
+  test.each([
     '1,12',
     '1.125',
     '0,125',
@@ -37,7 +37,7 @@ describe('parseTypedAmount with a decimal point', () => {
 });
 
 describe('parseTypedAmount with a decimal comma', () => {
-  it.each([
+  test.each([
     ['1,12', 1.12],
     ['1.12', 1.12],
     ['1.250', 1250],
@@ -47,12 +47,12 @@ describe('parseTypedAmount with a decimal comma', () => {
     expect(parseTypedAmount(text, ',')).toBe(expectedAmount);
   });
 
-  it.each(['1,125', '1,250.50', '0.125', '1.25.000', '1.2500', ','])('rejects %j', (text) => {
+  test.each(['1,125', '1,250.50', '0.125', '1.25.000', '1.2500', ','])('rejects %j', (text) => {
     expect(parseTypedAmount(text, ',')).toBeUndefined();
   });
 });
 
-it('parses every formatted amount back to itself', () => {
+test('parses every formatted amount back to itself', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: 0, max: 99_999_999_999 }),

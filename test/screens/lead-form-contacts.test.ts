@@ -17,7 +17,7 @@ async function pickContact(app, contact) {
   await app.press('Fill from a contact');
 }
 
-it('asks for permission only when the button is pressed', async () => {
+test('asks for permission only when the button is pressed', async () => {
   const app = await renderNewLeadForm();
   expect(app.services.contacts.promptCount).toBe(0);
 
@@ -26,7 +26,7 @@ it('asks for permission only when the button is pressed', async () => {
   expect(app.services.contacts.promptCount).toBe(1);
 });
 
-it('saves the details of the picked contact', async () => {
+test('saves the details of the picked contact', async () => {
   const app = await renderNewLeadForm();
 
   await pickContact(app, MARA);
@@ -41,7 +41,7 @@ it('saves the details of the picked contact', async () => {
   });
 });
 
-it('keeps a typed field that the contact lacks', async () => {
+test('keeps a typed field that the contact lacks', async () => {
   const app = await renderNewLeadForm();
   await app.type('Company', 'Alder Homes');
 
@@ -50,7 +50,7 @@ it('keeps a typed field that the contact lacks', async () => {
   expect(screen.getByLabelText('Company')).toHaveDisplayValue('Alder Homes');
 });
 
-it('does not mix the details of two contacts', async () => {
+test('does not mix the details of two contacts', async () => {
   const app = await renderNewLeadForm();
   await pickContact(app, MARA);
 
@@ -60,7 +60,7 @@ it('does not mix the details of two contacts', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
 });
 
-it('keeps the form when the picker is cancelled', async () => {
+test('keeps the form when the picker is cancelled', async () => {
   const app = await renderNewLeadForm();
   await app.type('First name', 'Noor');
 
@@ -69,7 +69,7 @@ it('keeps the form when the picker is cancelled', async () => {
   expect(screen.getByLabelText('First name')).toHaveDisplayValue('Noor');
 });
 
-it('leads to the system settings when access is denied', async () => {
+test('leads to the system settings when access is denied', async () => {
   const app = await renderNewLeadForm({
     prepare: ({ contacts }) => (contacts.permission = 'blocked'),
   });
@@ -80,7 +80,7 @@ it('leads to the system settings when access is denied', async () => {
   expect(app.services.links.settingsOpenCount).toBe(1);
 });
 
-it('reports a picker failure', async () => {
+test('reports a picker failure', async () => {
   const app = await renderNewLeadForm({ prepare: ({ contacts }) => (contacts.isFailing = true) });
 
   await pickContact(app, MARA);

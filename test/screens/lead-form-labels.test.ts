@@ -5,7 +5,7 @@ import { renderEditLeadForm, renderNewLeadForm } from '@test/support/lead-screen
 
 const sources = [{ id: 'web', name: 'Website' }];
 
-it('saves a picked source', async () => {
+test('saves a picked source', async () => {
   const app = await renderNewLeadForm({ data: { sources } });
   await app.type('First name', 'Mara');
 
@@ -16,7 +16,7 @@ it('saves a picked source', async () => {
   expect(await app.readStoredData()).toMatchObject({ leads: [{ sourceId: 'web' }], sources });
 });
 
-it('creates a typed category with the lead', async () => {
+test('creates a typed category with the lead', async () => {
   const app = await renderNewLeadForm();
   await app.type('First name', 'Mara');
 
@@ -29,7 +29,7 @@ it('creates a typed category with the lead', async () => {
   expect(categories).toEqual([{ id: leads[0].categoryId, name: 'Landlords' }]);
 });
 
-it('does not create a typed category when the form is discarded', async () => {
+test('does not create a typed category when the form is discarded', async () => {
   const app = await renderNewLeadForm();
   await app.press('Category: None');
   await app.type('Category name', 'Landlords');
@@ -41,7 +41,7 @@ it('does not create a typed category when the form is discarded', async () => {
   expect((await app.readStoredData()).categories).toEqual([]);
 });
 
-it('offers the existing source for a name that differs only in case', async () => {
+test('offers the existing source for a name that differs only in case', async () => {
   const app = await renderNewLeadForm({ data: { sources } });
   await app.press('Source: None');
 
@@ -51,7 +51,7 @@ it('offers the existing source for a name that differs only in case', async () =
   expect(screen.queryByRole('button', { name: /^Add “/ })).toBeNull();
 });
 
-it('refuses a name of more than 40 characters', async () => {
+test('refuses a name of more than 40 characters', async () => {
   const app = await renderNewLeadForm();
   await app.press('Source: None');
 
@@ -61,7 +61,7 @@ it('refuses a name of more than 40 characters', async () => {
   expect(screen.queryByRole('button', { name: /^Add “/ })).toBeNull();
 });
 
-it('removes the source of a lead', async () => {
+test('removes the source of a lead', async () => {
   const app = await renderEditLeadForm({
     data: { leads: [buildLead({ sourceId: 'web' })], sources },
   });

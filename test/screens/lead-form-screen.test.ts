@@ -12,7 +12,7 @@ async function saveAndReadLead(app) {
 }
 
 describe('saving a new lead', () => {
-  it('stores every field', async () => {
+  test('stores every field', async () => {
     const app = await renderNewLeadForm();
     await app.type('First name', '\u200bMara ');
     await app.type('Last name', 'Lindqvist');
@@ -38,7 +38,7 @@ describe('saving a new lead', () => {
     });
   });
 
-  it('reads the value with the decimal separator of the phone', async () => {
+  test('reads the value with the decimal separator of the phone', async () => {
     const app = await renderNewLeadForm({
       prepare: ({ system }) => (system.locale = { ...system.locale, decimalSeparator: ',' }),
     });
@@ -48,7 +48,7 @@ describe('saving a new lead', () => {
     expect((await saveAndReadLead(app)).estimatedValue).toBe(1.12);
   });
 
-  it('makes one lead from a double tap', async () => {
+  test('makes one lead from a double tap', async () => {
     const app = await renderNewLeadForm();
     await app.type('First name', 'Mara');
     const saveButton = screen.getByRole('button', { name: 'Save lead' });
@@ -60,7 +60,7 @@ describe('saving a new lead', () => {
     expect((await app.readStoredData()).leads).toHaveLength(1);
   });
 
-  it('keeps the form after a failed write, so that the save can be retried', async () => {
+  test('keeps the form after a failed write, so that the save can be retried', async () => {
     const app = await renderNewLeadForm();
     await app.type('First name', 'Mara');
     app.services.storage.failWrites();
@@ -74,7 +74,7 @@ describe('saving a new lead', () => {
 });
 
 describe('errors', () => {
-  it('refuses a lead with no name', async () => {
+  test('refuses a lead with no name', async () => {
     const app = await renderNewLeadForm();
 
     await app.press('Save lead');
@@ -83,7 +83,7 @@ describe('errors', () => {
     expect((await app.readStoredData()).leads).toEqual([]);
   });
 
-  it('removes the name error once a company is typed', async () => {
+  test('removes the name error once a company is typed', async () => {
     const app = await renderNewLeadForm();
     await app.press('Save lead');
 
@@ -92,7 +92,7 @@ describe('errors', () => {
     expect(screen.queryByText('Enter a first name or a company')).toBeNull();
   });
 
-  it('does not ask for a name when the empty first name loses focus', async () => {
+  test('does not ask for a name when the empty first name loses focus', async () => {
     const app = await renderNewLeadForm();
 
     await app.type('First name', '');
@@ -100,7 +100,7 @@ describe('errors', () => {
     expect(screen.queryByText('Enter a first name or a company')).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['Email', 'mara@birch', 'Enter an email like name@company.com'],
     ['Phone', '0770', 'Enter 5 to 20 digits, with only spaces and + ( ) -'],
     ['Estimated value', '1,12', 'Enter a number like 1250.50'],
@@ -114,7 +114,7 @@ describe('errors', () => {
 });
 
 describe('follow-up', () => {
-  it('warns about a past date and still saves it', async () => {
+  test('warns about a past date and still saves it', async () => {
     const app = await renderNewLeadForm();
     await app.type('First name', 'Mara');
     await app.press('Tomorrow');
@@ -125,7 +125,7 @@ describe('follow-up', () => {
     expect((await saveAndReadLead(app)).nextFollowUpAt).toBe('2027-01-12T09:00:00.000Z');
   });
 
-  it('warns about a time that passed while the form was open', async () => {
+  test('warns about a time that passed while the form was open', async () => {
     const app = await renderNewLeadForm();
     await app.press('Pick a date');
     await advanceTime(10 * 60_000);
@@ -135,7 +135,7 @@ describe('follow-up', () => {
     expect(screen.getByText(/in the past/)).toBeOnTheScreen();
   });
 
-  it('can be cleared', async () => {
+  test('can be cleared', async () => {
     const lead = buildLead({ nextFollowUpAt: '2027-01-20T09:00:00.000Z' });
     const app = await renderEditLeadForm({ data: { leads: [lead] } });
 
@@ -146,7 +146,7 @@ describe('follow-up', () => {
 });
 
 describe('editing', () => {
-  it('leaves untouched fields exactly as stored', async () => {
+  test('leaves untouched fields exactly as stored', async () => {
     const lead = buildLead({
       company: 'Birch  Ltd ',
       phone: '07700.900123 x4',
@@ -163,7 +163,7 @@ describe('editing', () => {
     expect(savedLead).toEqual({ ...lead, lastName: 'Lindqvist', updatedAt: savedLead.updatedAt });
   });
 
-  it('does not report the lead as its own duplicate', async () => {
+  test('does not report the lead as its own duplicate', async () => {
     const app = await renderEditLeadForm({
       data: { leads: [buildLead({ phone: '07700 900123' })] },
     });
@@ -173,7 +173,7 @@ describe('editing', () => {
     expect(screen.queryByText(/this number/)).toBeNull();
   });
 
-  it('cannot save a lead that was deleted from a notification', async () => {
+  test('cannot save a lead that was deleted from a notification', async () => {
     const lead = buildLead();
     const app = await renderEditLeadForm({
       data: { leads: [lead], reminders: [buildReminder(lead)] },
@@ -195,7 +195,7 @@ describe('closing a lead that has an open reminder', () => {
   const lead = buildLead();
   const data = { leads: [lead], reminders: [buildReminder(lead)] };
 
-  it.each([
+  test.each([
     ['Cancel reminders', 'lost', 0],
     ['Keep reminders', 'lost', 1],
     ['Go back', 'new', 1],
@@ -212,7 +212,7 @@ describe('closing a lead that has an open reminder', () => {
     expect(reminders).toHaveLength(reminderCount);
   });
 
-  it('does not ask when the same save clears the only follow-up', async () => {
+  test('does not ask when the same save clears the only follow-up', async () => {
     const leads = [buildLead({ nextFollowUpAt: '2027-01-20T09:00:00.000Z' })];
     const app = await renderEditLeadForm({ data: { leads } });
     await app.press('Status: New');
@@ -224,7 +224,7 @@ describe('closing a lead that has an open reminder', () => {
 });
 
 describe('leaving', () => {
-  it('closes an unchanged form without a question', async () => {
+  test('closes an unchanged form without a question', async () => {
     const app = await renderNewLeadForm();
 
     await app.press('Cancel');
@@ -232,7 +232,7 @@ describe('leaving', () => {
     expect(screen.getByText('No leads yet')).toBeOnTheScreen();
   });
 
-  it('keeps the text when the user keeps editing', async () => {
+  test('keeps the text when the user keeps editing', async () => {
     const app = await renderNewLeadForm();
     await app.type('First name', 'Mara');
 
@@ -242,7 +242,7 @@ describe('leaving', () => {
     expect(screen.getByLabelText('First name')).toHaveDisplayValue('Mara');
   });
 
-  it('stores nothing when the user discards', async () => {
+  test('stores nothing when the user discards', async () => {
     const app = await renderNewLeadForm();
     await app.type('First name', 'Mara');
 
@@ -252,7 +252,7 @@ describe('leaving', () => {
     expect(screen.getByText('No leads yet')).toBeOnTheScreen();
   });
 
-  it('asks before the back button discards changes', async () => {
+  test('asks before the back button discards changes', async () => {
     const app = await renderNewLeadForm();
     await app.press('High', 'radio');
 
@@ -263,7 +263,7 @@ describe('leaving', () => {
 });
 
 describe('a lead that has a reminder', () => {
-  it('names the reminder under the follow-up', async () => {
+  test('names the reminder under the follow-up', async () => {
     const lead = buildLead();
 
     await renderEditLeadForm({ data: { leads: [lead], reminders: [buildReminder(lead)] } });
@@ -271,7 +271,7 @@ describe('a lead that has a reminder', () => {
     expect(screen.getByText('Already planned: call reminder · Tomorrow 09:00')).toBeOnTheScreen();
   });
 
-  it('warns that clearing a shared follow-up deletes the reminder', async () => {
+  test('warns that clearing a shared follow-up deletes the reminder', async () => {
     const lead = buildLead({ nextFollowUpAt: '2027-01-15T09:00:00.000Z' });
     const reminders = [buildReminder(lead, { type: 'meeting', repeat: 'weekly' })];
     const app = await renderEditLeadForm({ data: { leads: [lead], reminders } });

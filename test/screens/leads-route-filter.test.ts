@@ -17,7 +17,7 @@ async function openLeadsWithNoFollowUp(app) {
   await app.press('No follow-up, 1 lead');
 }
 
-it('applies the filter that the Dashboard sends', async () => {
+test('applies the filter that the Dashboard sends', async () => {
   const app = await renderApp({ data });
 
   await openLeadsWithNoFollowUp(app);
@@ -25,7 +25,7 @@ it('applies the filter that the Dashboard sends', async () => {
   expect(listLeadNames()).toEqual(['Jonas']);
 });
 
-it('removes that filter with its chip', async () => {
+test('removes that filter with its chip', async () => {
   const app = await renderApp({ data });
   await openLeadsWithNoFollowUp(app);
 
@@ -34,7 +34,7 @@ it('removes that filter with its chip', async () => {
   expect(listLeadNames()).toEqual(['Mara', 'Jonas']);
 });
 
-it('replaces the filter and the search when the same filter arrives again', async () => {
+test('replaces the filter and the search when the same filter arrives again', async () => {
   const app = await renderApp({ data });
   await openLeadsWithNoFollowUp(app);
   await app.press(/^Priority filter/);
@@ -48,7 +48,7 @@ it('replaces the filter and the search when the same filter arrives again', asyn
   expect(screen.getByLabelText('Search leads')).toHaveDisplayValue('');
 });
 
-it('does not reapply a cleared filter when the tab is opened again', async () => {
+test('does not reapply a cleared filter when the tab is opened again', async () => {
   const app = await renderApp({ data });
   await openLeadsWithNoFollowUp(app);
   await app.press('Clear all');
@@ -59,7 +59,7 @@ it('does not reapply a cleared filter when the tab is opened again', async () =>
   expect(listLeadNames()).toEqual(['Mara', 'Jonas']);
 });
 
-it('shows the period that Analytics sends as a removable chip', async () => {
+test('shows the period that Analytics sends as a removable chip', async () => {
   const app = await renderApp({ data });
   await app.press(/analytics/i);
   await app.press('30 days', 'radio');
@@ -70,7 +70,7 @@ it('shows the period that Analytics sends as a removable chip', async () => {
   expect(screen.getByRole('button', { name: /^Remove filter: Added since/ })).toBeOnTheScreen();
 });
 
-it('stops filtering by a source that was deleted', async () => {
+test('stops filtering by a source that was deleted', async () => {
   const app = await renderApp({ data });
   await app.openTab('Leads');
   await app.press(/^Source filter/);

@@ -39,7 +39,7 @@ async function applyFilter(app, title: string, ...optionLabels: string[]) {
 }
 
 describe('rows', () => {
-  it.each([
+  test.each([
     'Mara, Birch Ltd, Interested, High priority, £5,000, Overdue Yesterday 16:30',
     'Priya, Contacted, Medium priority, £18,000, Follow-up Mon 18 Jan',
     'Jonas, New, Medium priority, £900, No follow-up',
@@ -49,7 +49,7 @@ describe('rows', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('shows an edit after returning to the list', async () => {
+  test('shows an edit after returning to the list', async () => {
     const app = await renderLeadsTab({ data: { leads: [mara] } });
     await app.press(/^Mara/);
     await app.press('Edit lead');
@@ -63,13 +63,13 @@ describe('rows', () => {
 });
 
 describe('order', () => {
-  it('starts with the next follow-up', async () => {
+  test('starts with the next follow-up', async () => {
     await renderLeadsTab({ data });
 
     expect(listLeadNames()).toEqual(['Mara', 'Priya', 'Jonas']);
   });
 
-  it.each([
+  test.each([
     ['Last update', ['Jonas', 'Mara', 'Priya']],
     ['Value', ['Priya', 'Mara', 'Jonas']],
     ['Name', ['Jonas', 'Mara', 'Priya']],
@@ -82,7 +82,7 @@ describe('order', () => {
     expect(listLeadNames()).toEqual(expectedNames);
   });
 
-  it('groups by category under counted headings', async () => {
+  test('groups by category under counted headings', async () => {
     const app = await renderLeadsTab({ data });
 
     await app.press('Group by category');
@@ -95,7 +95,7 @@ describe('order', () => {
 });
 
 describe('search', () => {
-  it('updates 200 ms after typing stops', async () => {
+  test('updates 200 ms after typing stops', async () => {
     await renderLeadsTab({ data });
     await fireEvent.changeText(screen.getByLabelText('Search leads'), 'bi');
     await advanceTime(150);
@@ -107,7 +107,7 @@ describe('search', () => {
     expect(listLeadNames()).toEqual(['Mara']);
   });
 
-  it('lists every lead as soon as the search is cleared', async () => {
+  test('lists every lead as soon as the search is cleared', async () => {
     const app = await renderLeadsTab({ data });
     await app.type('Search leads', 'birch');
 
@@ -116,7 +116,7 @@ describe('search', () => {
     expect(listLeadNames()).toHaveLength(3);
   });
 
-  it('drops a lead that an edit stops from matching', async () => {
+  test('drops a lead that an edit stops from matching', async () => {
     const app = await renderLeadsTab({ data });
     await app.type('Search leads', 'birch');
     await app.press(/^Mara/);
@@ -131,7 +131,7 @@ describe('search', () => {
 });
 
 describe('filters', () => {
-  it('lists leads with any of the checked statuses', async () => {
+  test('lists leads with any of the checked statuses', async () => {
     const app = await renderLeadsTab({ data });
 
     await applyFilter(app, 'Status', 'New', 'Contacted');
@@ -140,7 +140,7 @@ describe('filters', () => {
     expect(screen.getByText('2 of 3 leads')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Source', 'Website', ['Jonas']],
     ['Source', 'No source', ['Mara', 'Priya']],
     ['Category', 'Sellers', ['Mara']],
@@ -152,7 +152,7 @@ describe('filters', () => {
     expect(listLeadNames()).toEqual(expectedNames);
   });
 
-  it('clears one chip from its sheet and keeps the others', async () => {
+  test('clears one chip from its sheet and keeps the others', async () => {
     const app = await renderLeadsTab({ data });
     await applyFilter(app, 'Status', 'New');
     await applyFilter(app, 'Priority', 'Medium');
@@ -164,7 +164,7 @@ describe('filters', () => {
     expect(listLeadNames()).toEqual(['Priya', 'Jonas']);
   });
 
-  it('finds a source beyond the listed ones by its name', async () => {
+  test('finds a source beyond the listed ones by its name', async () => {
     const sources = Array.from({ length: 60 }, (_, index) => ({
       id: `${index}`,
       name: `Fair ${index}`,
@@ -181,7 +181,7 @@ describe('filters', () => {
 });
 
 describe('empty states', () => {
-  it('offers to add or import when there are no leads', async () => {
+  test('offers to add or import when there are no leads', async () => {
     await renderLeadsTab();
 
     expect(screen.getByText('No leads yet')).toBeOnTheScreen();
@@ -189,7 +189,7 @@ describe('empty states', () => {
     expect(screen.getByRole('button', { name: 'Import leads' })).toBeOnTheScreen();
   });
 
-  it('clears the filters and the search from "No matches"', async () => {
+  test('clears the filters and the search from "No matches"', async () => {
     const app = await renderLeadsTab({ data });
     await applyFilter(app, 'Status', 'New');
     await app.type('Search leads', 'birch');
@@ -200,7 +200,7 @@ describe('empty states', () => {
   });
 });
 
-it('remembers the grouping across a restart', async () => {
+test('remembers the grouping across a restart', async () => {
   const app = await renderLeadsTab({ data: { leads: [buildLead()] } });
   await app.press('Group by category');
 

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { describeLastBackup, isBackupSuggestionDue } from '@/domain/backup-status';
 import { dismissBackupSuggestion } from '@/domain/operations/settings-operations';
+import { useExport } from '@/hooks/backup/use-export';
 import { useAppState, useNow } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
 
 import { EXPORT_FORMATS } from './export-formats';
-import { useExport } from './use-export';
 
 /** Renders nothing unless a backup is due. */
 export function BackupSuggestion(): ReactNode {

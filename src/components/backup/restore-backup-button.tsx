@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-
-import { useRestore } from './use-restore';
+import { useRestore } from '@/hooks/backup/use-restore';
 
 export function RestoreBackupButton(): ReactNode {
   const { restoreBackup } = useRestore();

@@ -16,11 +16,11 @@ import type { LinkChannel } from '@/domain/contact-links';
 import { describeLead, LEAD_STATUSES, STATUS_NAMES, type Lead } from '@/domain/lead';
 import { getNoteLengthError } from '@/domain/note';
 import { REMINDER_TYPE_NAMES } from '@/domain/reminder';
+import { useContactLog } from '@/hooks/contact/use-contact-log';
 import { useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
 
 import { FollowUpChoice } from './follow-up-choice';
-import { useContactLog } from './use-contact-log';
 
 const CHANNEL_OPTIONS = createOptions(CONTACT_CHANNELS, CHANNEL_NAMES);
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useContactList } from '@/hooks/import/use-contact-list';
-import { useAlertActions } from '@/hooks/use-alert-actions';
+import { useAlertActions } from '@/hooks/reminder/use-alert-actions';
 import { useTheme } from '@/theme/theme';
 
 import { ContactPicker, type ContactSelectionProps } from './contact-picker';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useStartContact } from '@/components/contact/use-start-contact';
 import { LeadAvatar } from '@/components/lead/lead-avatar';
 import { StatusPill } from '@/components/lead/status-pill';
 import { Button } from '@/components/ui/button';
@@ -12,6 +11,7 @@ import { CHANNEL_NAMES } from '@/domain/contact';
 import { getContactUrl, type LinkChannel } from '@/domain/contact-links';
 import { getLabelName } from '@/domain/label';
 import { getDisplayName, getSecondaryName, PRIORITY_NAMES, type Lead } from '@/domain/lead';
+import { useStartContact } from '@/hooks/contact/use-start-contact';
 import { useDatabase } from '@/hooks/use-app-state';
 import { useMoneyFormatter } from '@/hooks/use-formatters';
 import { useIsTextLarge } from '@/theme/layout';

@@ -6,7 +6,7 @@ import { showErrorToast } from '@/components/ui/toast';
 import { useDialogs } from '@/components/ui/use-dialogs';
 import type { LeadFormValues } from '@/domain/lead-form';
 import { cleanPhone, cleanText } from '@/domain/text';
-import { useAlertActions } from '@/hooks/use-alert-actions';
+import { useAlertActions } from '@/hooks/reminder/use-alert-actions';
 import { useServices } from '@/hooks/use-services';
 import type { DeviceContact } from '@/services/contacts';
 

@@ -4,7 +4,6 @@ import throttle from 'lodash/throttle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useStartContact } from '@/components/contact/use-start-contact';
 import { Icon, IconTile } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { useOpenOverlay } from '@/components/ui/overlay';
@@ -15,7 +14,8 @@ import { getItemSummary } from '@/domain/agenda-text';
 import { getDisplayName } from '@/domain/lead';
 import { isRepeating } from '@/domain/recurrence';
 import { REMINDER_TYPE_NAMES } from '@/domain/reminder';
-import { useAgendaActions } from '@/hooks/use-agenda-actions';
+import { useStartContact } from '@/hooks/contact/use-start-contact';
+import { useAgendaActions } from '@/hooks/reminder/use-agenda-actions';
 import { useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
 import { useSharedInstance } from '@/hooks/use-shared-instance';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { hasAgendaItems } from '@/domain/agenda';
-import { useAlertActions } from '@/hooks/use-alert-actions';
+import { useAlertActions } from '@/hooks/reminder/use-alert-actions';
 import { useAppState, useStore } from '@/hooks/use-app-state';
 
 /** Explains why reminders would not alert on time, with the button that fixes it. */

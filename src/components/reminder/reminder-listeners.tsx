@@ -6,7 +6,7 @@ import { showErrorToast } from '@/components/ui/toast';
 import { findOpenItem, type Occurrence } from '@/domain/agenda';
 import { findLead } from '@/domain/database';
 import { QUICK_DATES } from '@/domain/quick-dates';
-import { useAgendaActions } from '@/hooks/use-agenda-actions';
+import { useAgendaActions } from '@/hooks/reminder/use-agenda-actions';
 import { useStore } from '@/hooks/use-app-state';
 import { useServices } from '@/hooks/use-services';
 import type { StackParameters } from '@/navigation/routes';

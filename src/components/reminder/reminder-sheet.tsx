@@ -30,12 +30,12 @@ import {
   type ReminderDraft,
 } from '@/domain/reminder-draft';
 import { getLengthError } from '@/domain/text-length';
-import { useAgendaActions } from '@/hooks/use-agenda-actions';
+import { useAgendaActions } from '@/hooks/reminder/use-agenda-actions';
+import { useSaveReminder } from '@/hooks/reminder/use-save-reminder';
 import { useDatabase } from '@/hooks/use-app-state';
 import { useServices } from '@/hooks/use-services';
 
 import { REMINDER_ICONS } from './reminder-icons';
-import { useSaveReminder } from './use-save-reminder';
 
 const TYPE_OPTIONS = REMINDER_TYPES.map((type) => ({
   value: type,

@@ -23,29 +23,43 @@ interface SnoozeOptionsProps {
   onChoose: (time: number) => Promise<boolean>;
 }
 
+function PickedTimeForm({ onChoose }: { onChoose: (time: number) => Promise<void> }): ReactNode {
+  const { tw } = useTheme();
+  const [time, setTime] = useState(() => QUICK_DATES.tomorrow.getTime(Date.now()));
+  const [error, setError] = useState<string>();
+
+  function changeTime(newTime: number): void {
+    setTime(newTime);
+    setError(undefined);
+  }
+
+  async function submitTime(): Promise<void> {
+    if (time > Date.now()) await onChoose(time);
+    else setError('Pick a time in the future');
+  }
+
+  return (
+    <View style={tw`gap-4`}>
+      <Field label="New time" error={error}>
+        <DateTimeBoxes value={time} onChange={changeTime} />
+      </Field>
+      <Button label="Move to this time" onPress={submitTime} />
+    </View>
+  );
+}
+
 /** The content of a sheet that moves items to a future time. */
 export function SnoozeOptions({ onChoose }: SnoozeOptionsProps): ReactNode {
-  const { tw } = useTheme();
   const { close } = useOverlay();
-  const formatter = useDateFormatter();
-  const [now, setNow] = useState(() => Date.now());
-  const [pickedTime, setPickedTime] = useState<number>();
+  const { formatDate, formatTime } = useDateFormatter();
+  const [now] = useState(() => Date.now());
+  const [isPicking, setIsPicking] = useState(false);
 
   async function chooseTime(time: number): Promise<void> {
-    setNow(Date.now());
-    if (time > Date.now() && (await onChoose(time))) close();
+    if (await onChoose(time)) close();
   }
 
-  if (pickedTime !== undefined) {
-    return (
-      <View style={tw`gap-4`}>
-        <Field label="New time" error={pickedTime <= now ? 'Pick a time in the future' : undefined}>
-          <DateTimeBoxes value={pickedTime} onChange={setPickedTime} />
-        </Field>
-        <Button label="Move to this time" onPress={() => chooseTime(pickedTime)} />
-      </View>
-    );
-  }
+  if (isPicking) return <PickedTimeForm onChoose={chooseTime} />;
   return (
     <RowCard>
       {SNOOZE_DATES.map(({ label, icon, getTime }) => (
@@ -53,16 +67,12 @@ export function SnoozeOptions({ onChoose }: SnoozeOptionsProps): ReactNode {
           key={label}
           icon={icon}
           title={label}
-          value={`${formatter.formatDate(getTime(now), now)}, ${formatter.formatTime(getTime(now))}`}
+          value={`${formatDate(getTime(now), now)}, ${formatTime(getTime(now))}`}
           trailing={false}
           onPress={() => chooseTime(getTime(Date.now()))}
         />
       ))}
-      <ListRow
-        icon="time-outline"
-        title="Pick a time"
-        onPress={() => setPickedTime(QUICK_DATES.tomorrow.getTime(now))}
-      />
+      <ListRow icon="time-outline" title="Pick a time" onPress={() => setIsPicking(true)} />
     </RowCard>
   );
 }

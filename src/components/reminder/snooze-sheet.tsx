@@ -8,7 +8,7 @@ import type { AgendaItem } from '@/domain/agenda';
 import { describeItem } from '@/domain/agenda-text';
 import { formatCount } from '@/domain/count-format';
 import { isRepeating } from '@/domain/recurrence';
-import { useAgendaActions } from '@/hooks/use-agenda-actions';
+import { useAgendaActions } from '@/hooks/reminder/use-agenda-actions';
 import { useTheme } from '@/theme/theme';
 
 import { ReminderSheet } from './reminder-sheet';

@@ -8,7 +8,7 @@ import Swipeable, {
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { AgendaItem } from '@/domain/agenda';
-import { useAgendaActions } from '@/hooks/use-agenda-actions';
+import { useAgendaActions } from '@/hooks/reminder/use-agenda-actions';
 import { useTheme } from '@/theme/theme';
 
 import { AgendaRow } from './agenda-row';

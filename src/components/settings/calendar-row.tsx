@@ -4,12 +4,11 @@ import { useChoiceSheet } from '@/components/ui/choice-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { useDialogs } from '@/components/ui/use-dialogs';
 import { updateSettings } from '@/domain/operations/settings-operations';
-import { useAlertActions } from '@/hooks/use-alert-actions';
+import { useAlertActions } from '@/hooks/reminder/use-alert-actions';
+import type { CalendarAccess } from '@/hooks/settings/use-calendar-access';
 import { useAppState } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
 import { chooseCalendar } from '@/store/calendar-events';
-
-import type { CalendarAccess } from './use-calendar-access';
 
 export function CalendarRow({ access }: { access: CalendarAccess }): ReactNode {
   const chosenId = useAppState((state) => state.database.settings.calendarId);

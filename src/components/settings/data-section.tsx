@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { EXPORT_FORMATS } from '@/components/backup/export-formats';
 import { getUndoableRestoreTime } from '@/components/backup/undoable-restore';
-import { useExport } from '@/components/backup/use-export';
-import { useRestore } from '@/components/backup/use-restore';
 import { ListRow } from '@/components/ui/list-row';
+import { useExport } from '@/hooks/backup/use-export';
+import { useRestore } from '@/hooks/backup/use-restore';
 import { useAppState, useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
 import { useAppNavigation } from '@/navigation/use-app-navigation';

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import { useAlertActions } from '@/hooks/use-alert-actions';
+import { useAlertActions } from '@/hooks/reminder/use-alert-actions';
+import type { CalendarAccess } from '@/hooks/settings/use-calendar-access';
 import { useAppState } from '@/hooks/use-app-state';
 import type { PermissionStatus } from '@/services/permission';
 
 import { SettingsSection } from './settings-section';
-import type { CalendarAccess } from './use-calendar-access';
 
 const STATUS_NAMES: Record<PermissionStatus, string> = {
   granted: 'On',

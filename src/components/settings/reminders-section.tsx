@@ -4,12 +4,12 @@ import { useChoiceSheet } from '@/components/ui/choice-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { updateSettings } from '@/domain/operations/settings-operations';
 import { formatOffset, OFFSET_CHOICES_MIN } from '@/domain/reminder';
+import type { CalendarAccess } from '@/hooks/settings/use-calendar-access';
 import { useAppState } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
 
 import { CalendarRow } from './calendar-row';
 import { SettingsSection } from './settings-section';
-import type { CalendarAccess } from './use-calendar-access';
 
 export function RemindersSection({
   calendarAccess,

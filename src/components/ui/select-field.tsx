@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { useTheme } from '@/theme/theme';
 
+import { useChoiceSheet } from './choice-sheet';
 import { Field, useFieldBoxStyle, type FieldProps } from './field';
 import { Icon } from './icon';
 import type { Option } from './option';
-import { useChoiceSheet } from './choice-sheet';
 import { Text } from './text';
 import { Touchable, type PressHandler } from './touchable';
 

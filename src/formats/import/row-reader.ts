@@ -4,8 +4,8 @@ import { quoteValue } from '@/formats/quote';
 
 import { parseCell, type FieldValues } from './cell-parsers';
 import type { ColumnFormat } from './column-format';
-import type { ImportField } from './import-field';
 import { isRemarkRow, isTotalRow } from './footer-rows';
+import type { ImportField } from './import-field';
 import { getLeadName } from './lead-name';
 import { splitNote } from './note-splitting';
 import { isFilled, type Cell, type TableRow } from './table';

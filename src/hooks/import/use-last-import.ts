@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { showToast } from '@/components/ui/toast';
 import { useDialogs } from '@/components/ui/use-dialogs';
 import { formatCount } from '@/domain/count-format';
-import { countImportedLeads, undoImport } from '@/domain/operations/undo-import';
 import type { Commit } from '@/domain/operations/operation';
+import { countImportedLeads, undoImport } from '@/domain/operations/undo-import';
 import { useCommit } from '@/hooks/use-commit';
 import { useSharedInstance } from '@/hooks/use-shared-instance';
 

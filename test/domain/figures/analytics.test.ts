@@ -23,7 +23,7 @@ function listValues(series: SeriesPoint[]) {
   return series.map((point) => point.value);
 }
 
-it('has null rates and a null median without leads', () => {
+test('has null rates and a null median without leads', () => {
   expect(analyze({})).toMatchObject({
     added: { conversionRate: null },
     closed: { winRate: null, medianDaysToConvert: null },
@@ -31,7 +31,7 @@ it('has null rates and a null median without leads', () => {
 });
 
 describe('period', () => {
-  it('selects added leads from local midnight of its first day', () => {
+  test('selects added leads from local midnight of its first day', () => {
     const leads = [
       buildLead({ createdAt: '2026-12-15T23:59:59.999Z' }),
       buildLead({ createdAt: '2026-12-16T00:00:00.000Z' }),
@@ -40,7 +40,7 @@ describe('period', () => {
     expect(analyze({ leads }, '30-days').added.leadCount).toBe(1);
   });
 
-  it('selects closed leads by the closing date, whenever they were added', () => {
+  test('selects closed leads by the closing date, whenever they were added', () => {
     const leads = [
       buildClosedLead('converted', '2025-01-01', '2027-01-05'),
       buildClosedLead('converted', '2025-01-01', '2026-12-15'),
@@ -51,14 +51,14 @@ describe('period', () => {
 });
 
 describe('win rate', () => {
-  it('excludes open leads', () => {
+  test('excludes open leads', () => {
     const statuses = ['converted', 'converted', 'converted', 'lost', 'new'] as const;
     const leads = statuses.map((status) => buildLead({ status }));
 
     expect(analyze({ leads }).closed.winRate).toBe(0.75);
   });
 
-  it('is null while no lead is closed', () => {
+  test('is null while no lead is closed', () => {
     expect(analyze({ leads: [buildLead()] }).closed.winRate).toBeNull();
   });
 });
@@ -70,23 +70,23 @@ describe('median days to convert', () => {
     10: buildClosedLead('converted', '2027-01-01', '2027-01-11'),
   };
 
-  it('is the middle value of an odd count', () => {
+  test('is the middle value of an odd count', () => {
     expect(analyze({ leads: Object.values(leadsByDayCount) }).closed.medianDaysToConvert).toBe(9);
   });
 
-  it('is the mean of the two middle values of an even count', () => {
+  test('is the mean of the two middle values of an even count', () => {
     const leads = [leadsByDayCount[2], leadsByDayCount[9]];
 
     expect(analyze({ leads }).closed.medianDaysToConvert).toBe(5.5);
   });
 
-  it('excludes a lead that was imported as Converted', () => {
+  test('excludes a lead that was imported as Converted', () => {
     const leads = [leadsByDayCount[9], buildClosedLead('converted', '2027-01-01', '2027-01-01')];
 
     expect(analyze({ leads }).closed.medianDaysToConvert).toBe(9);
   });
 
-  it('excludes lost leads', () => {
+  test('excludes lost leads', () => {
     const leads = [buildClosedLead('lost', '2027-01-01', '2027-01-05')];
 
     expect(analyze({ leads }).closed.medianDaysToConvert).toBeNull();
@@ -100,7 +100,7 @@ describe('label summaries', () => {
     { id: 'unused', name: 'Unused' },
   ];
 
-  it('lists the used sources by converted count, and leads without a source last', () => {
+  test('lists the used sources by converted count, and leads without a source last', () => {
     const leads = [
       buildLead({ status: 'converted' }),
       buildLead({ sourceId: 'website' }),
@@ -113,7 +113,7 @@ describe('label summaries', () => {
     expect(sources.map(({ label }) => label?.name)).toEqual(['Referral', 'Website', undefined]);
   });
 
-  it('has the conversion rate and values of each category', () => {
+  test('has the conversion rate and values of each category', () => {
     const leads = [
       buildLead({ categoryId: 'website', status: 'converted', estimatedValue: 700 }),
       buildLead({ categoryId: 'website', estimatedValue: 50 }),
@@ -133,7 +133,7 @@ describe('converted value by month', () => {
     buildClosedLead('lost', '2026-01-01', '2027-01-02', { estimatedValue: 4000 }),
   ];
 
-  it.each([
+  test.each([
     ['30-days', [300, 0]],
     ['90-days', [0, 0, 320, 0]],
     ['12-months', [0, 0, 0, 0, 0, 0, 0, 1, 0, 0, 320, 0]],
@@ -144,7 +144,7 @@ describe('converted value by month', () => {
     expect(listValues(series)).toEqual(expectedValues);
   });
 
-  it('is limited to 60 months', () => {
+  test('is limited to 60 months', () => {
     const oldLead = buildClosedLead('converted', '1970-01-01', '1970-01-01');
 
     expect(analyze({ leads: [oldLead] }).closed.convertedValueByMonth).toHaveLength(60);
@@ -161,17 +161,17 @@ describe('contacts by week', () => {
     return listValues(analyze({ leads: [lead], activities }, period).contactsByWeek);
   }
 
-  it('counts only the days of the first week that are in the period', () => {
+  test('counts only the days of the first week that are in the period', () => {
     const dates = ['2027-01-14', '2026-12-15', '2026-12-16', '2027-01-11'];
 
     expect(countContacts(dates, '30-days')).toEqual([1, 0, 0, 0, 2]);
   });
 
-  it('starts all time at the week of the first contact', () => {
+  test('starts all time at the week of the first contact', () => {
     expect(countContacts(['2026-11-04'], 'all-time')).toEqual([1, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0]);
   });
 
-  it('ignores other kinds of activity', () => {
+  test('ignores other kinds of activity', () => {
     const dataSet = { leads: [lead], activities: [buildActivity(lead, { kind: 'note_added' })] };
 
     expect(listValues(analyze(dataSet, '30-days').contactsByWeek)).toEqual([0, 0, 0, 0, 0]);

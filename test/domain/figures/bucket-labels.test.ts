@@ -16,11 +16,11 @@ function describeFirstMonth(firstDate: string) {
   return describeMonths(months, formatter, NOW)[0];
 }
 
-it('names a partial week of one day by that day', () => {
+test('names a partial week of one day by that day', () => {
   expect(describeFirstWeek('2027-01-10').name).toBe('Sun 10 Jan');
 });
 
-it.each([
+test.each([
   ['2026-02-02', '02/02'],
   ['2025-02-03', 'Feb 2025'],
 ])(
@@ -30,7 +30,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   ['2026-02-01', 'Feb'],
   ['2026-01-01', 'Jan 2026'],
 ])(

@@ -14,17 +14,17 @@ function countNewLeads(timestamps: string[], firstWeekday: Weekday) {
   return calculateFigures(leadFields, firstWeekday).newLeadsByWeek.map((week) => week.value);
 }
 
-it('has no conversion rate without leads', () => {
+test('has no conversion rate without leads', () => {
   expect(calculateFigures([]).conversionRate).toBeNull();
 });
 
-it('divides converted leads by all leads', () => {
+test('divides converted leads by all leads', () => {
   const figures = calculateFigures([{ status: 'converted' }, { status: 'lost' }, {}, {}]);
 
   expect(figures.conversionRate).toBe(0.25);
 });
 
-it('counts each status', () => {
+test('counts each status', () => {
   const figures = calculateFigures([{}, {}, { status: 'interested' }, { status: 'lost' }]);
 
   expect(figures.statusCounts).toEqual({
@@ -36,7 +36,7 @@ it('counts each status', () => {
   });
 });
 
-it('sums open and converted value separately, and ignores lost value', () => {
+test('sums open and converted value separately, and ignores lost value', () => {
   const figures = calculateFigures([
     { status: 'new', estimatedValue: 1 },
     { status: 'new' },
@@ -49,11 +49,11 @@ it('sums open and converted value separately, and ignores lost value', () => {
   expect(figures).toMatchObject({ openValue: 321, convertedValue: 4000 });
 });
 
-it('sums values without floating-point error', () => {
+test('sums values without floating-point error', () => {
   expect(calculateFigures([{ estimatedValue: 0.1 }, { estimatedValue: 0.2 }]).openValue).toBe(0.3);
 });
 
-it('reflects an edit that follows a cached result', () => {
+test('reflects an edit that follows a cached result', () => {
   const lead = buildLead();
   const database = buildDatabase({ leads: [lead] });
   calculateDashboardFigures(database, NOW, 1);
@@ -66,15 +66,15 @@ it('reflects an edit that follows a cached result', () => {
 describe('new leads by week', () => {
   const SUNDAY = '2027-01-10T12:00:00.000Z';
 
-  it('counts a Sunday in the previous week when weeks start on Monday', () => {
+  test('counts a Sunday in the previous week when weeks start on Monday', () => {
     expect(countNewLeads([SUNDAY], 1)).toEqual([0, 0, 0, 0, 0, 0, 1, 0]);
   });
 
-  it('counts a Sunday in the current week when weeks start on Sunday', () => {
+  test('counts a Sunday in the current week when weeks start on Sunday', () => {
     expect(countNewLeads([SUNDAY], 0)).toEqual([0, 0, 0, 0, 0, 0, 0, 1]);
   });
 
-  it('ignores leads created before the first week or after the current one', () => {
+  test('ignores leads created before the first week or after the current one', () => {
     const timestamps = [
       '2026-11-22T23:59:59.999Z',
       '2026-11-23T00:00:00.000Z',

@@ -1,6 +1,6 @@
 import { formatDayCount, formatRate } from '@/domain/figures/figure-format';
 
-it.each([
+test.each([
   [null, '–'],
   [0, '0%'],
   [1 / 10_000, '<1%'],
@@ -13,7 +13,7 @@ it.each([
   expect(formatRate(rate)).toBe(expectedText);
 });
 
-it.each([
+test.each([
   [null, '–'],
   [0.9, '<1 day'],
   [1.2, '1 day'],

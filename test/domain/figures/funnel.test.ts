@@ -15,21 +15,21 @@ function listReachedStages(status: LeadStatus, history: Partial<Activity>[] = []
     .map((stage) => stage.status);
 }
 
-it('counts a lead with no history in every stage up to its status', () => {
+test('counts a lead with no history in every stage up to its status', () => {
   expect(listReachedStages('converted')).toEqual(['new', 'contacted', 'interested', 'converted']);
 });
 
-it('counts a lost lead with no history as New only', () => {
+test('counts a lost lead with no history as New only', () => {
   expect(listReachedStages('lost')).toEqual(['new']);
 });
 
-it('counts the stage at which a lead was lost', () => {
+test('counts the stage at which a lead was lost', () => {
   const history = [{ fromStatus: 'contacted', toStatus: 'lost' }] as const;
 
   expect(listReachedStages('lost', [...history])).toEqual(['new', 'contacted']);
 });
 
-it('keeps the highest stage of a lead that moved back', () => {
+test('keeps the highest stage of a lead that moved back', () => {
   const stages = listReachedStages('new', [
     { fromStatus: 'new', toStatus: 'interested' },
     { fromStatus: 'interested', toStatus: 'contacted' },
@@ -39,23 +39,23 @@ it('keeps the highest stage of a lead that moved back', () => {
   expect(stages).toEqual(['new', 'contacted', 'interested']);
 });
 
-it('counts a reverted conversion up to Interested', () => {
+test('counts a reverted conversion up to Interested', () => {
   const stages = listReachedStages('lost', [{ fromStatus: 'converted', toStatus: 'lost' }]);
 
   expect(stages).toEqual(['new', 'contacted', 'interested']);
 });
 
-it.each(['Interested → Lost', 'interested -> lost'])(
+test.each(['Interested → Lost', 'interested -> lost'])(
   'parses the detail "%s" of an activity without fromStatus and toStatus',
   (detail) => {
     expect(listReachedStages('lost', [{ detail }])).toEqual(['new', 'contacted', 'interested']);
   },
 );
 
-it('ignores a detail that names no status', () => {
+test('ignores a detail that names no status', () => {
   expect(listReachedStages('lost', [{ detail: 'Status changed' }])).toEqual(['new']);
 });
 
-it('ignores status names in other kinds of activity', () => {
+test('ignores status names in other kinds of activity', () => {
   expect(listReachedStages('new', [{ kind: 'note_added', detail: 'Interested' }])).toEqual(['new']);
 });

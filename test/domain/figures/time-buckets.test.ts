@@ -43,7 +43,7 @@ function expectContiguousRange(buckets: TimeBucket[], firstTime: number, now: nu
 }
 
 describe('listWeeks', () => {
-  it('covers firstTime to now with no gap or overlap', () => {
+  test('covers firstTime to now with no gap or overlap', () => {
     fc.assert(
       fc.property(timeArbitrary, durationArbitrary, weekdayArbitrary, (now, duration, weekday) => {
         expectContiguousRange(listWeeks(now - duration, now, weekday), now - duration, now);
@@ -52,7 +52,7 @@ describe('listWeeks', () => {
     );
   });
 
-  it('ends each week at local midnight of the next first weekday', () => {
+  test('ends each week at local midnight of the next first weekday', () => {
     fc.assert(
       fc.property(timeArbitrary, weekdayArbitrary, (firstTime, weekday) => {
         for (const week of listWeeks(firstTime, firstTime + 30 * DAY_MS, weekday)) {
@@ -67,7 +67,7 @@ describe('listWeeks', () => {
 });
 
 describe('listMonths', () => {
-  it('covers firstTime to now with no gap or overlap', () => {
+  test('covers firstTime to now with no gap or overlap', () => {
     fc.assert(
       fc.property(timeArbitrary, durationArbitrary, (now, duration) => {
         expectContiguousRange(listMonths(now - duration, now), now - duration, now);
@@ -76,7 +76,7 @@ describe('listMonths', () => {
     );
   });
 
-  it('ends each month at local midnight of the first day of the next', () => {
+  test('ends each month at local midnight of the first day of the next', () => {
     fc.assert(
       fc.property(timeArbitrary, durationArbitrary, (now, duration) => {
         for (const month of listMonths(now - duration, now)) {
@@ -90,7 +90,7 @@ describe('listMonths', () => {
 });
 
 describe('countByBucket', () => {
-  it('counts each timestamp in the week of its local date', () => {
+  test('counts each timestamp in the week of its local date', () => {
     const timesArbitrary = fc.array(timeArbitrary, { minLength: 30, maxLength: 60 });
     fc.assert(
       fc.property(timeArbitrary, timesArbitrary, weekdayArbitrary, (now, times, weekday) => {
@@ -108,7 +108,7 @@ describe('countByBucket', () => {
     );
   });
 
-  it('counts a timestamp on a boundary in the later bucket', () => {
+  test('counts a timestamp on a boundary in the later bucket', () => {
     const months = listMonths(Date.parse('2027-03-01T00:00Z'), Date.parse('2027-04-10T00:00Z'));
 
     const series = countByBucket(months, ['2027-03-31T23:00:00.000Z']);
@@ -118,7 +118,7 @@ describe('countByBucket', () => {
 });
 
 describe('getPeriodStartTime', () => {
-  it.each([
+  test.each([
     ['30-days', 30],
     ['90-days', 90],
   ] as const)('starts %s at local midnight and includes today', (period, dayCount) => {
@@ -132,7 +132,7 @@ describe('getPeriodStartTime', () => {
     );
   });
 
-  it('starts 12-months on the first day of the month, 11 months back', () => {
+  test('starts 12-months on the first day of the month, 11 months back', () => {
     fc.assert(
       fc.property(timeArbitrary, (now) => {
         const date = new Date(now);

@@ -2,10 +2,10 @@ import { getDataSet, withRecords, type Database } from '@/domain/database';
 import type { ImportedLead } from '@/domain/imported-lead';
 import type { Lead } from '@/domain/lead';
 import { importLeads } from '@/domain/operations/import-operations';
-import { countImportedLeads, undoImport } from '@/domain/operations/undo-import';
 import { deleteLeads, saveLead } from '@/domain/operations/lead-operations';
 import { addNote, deleteNote } from '@/domain/operations/note-operations';
 import type { Operation } from '@/domain/operations/operation';
+import { countImportedLeads, undoImport } from '@/domain/operations/undo-import';
 import {
   buildActivity,
   buildContext,

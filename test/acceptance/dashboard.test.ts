@@ -4,7 +4,7 @@ import { buildActivity, buildLead, buildReminder } from '@test/support/builders'
 import { listLeadNames } from '@test/support/lead-screens';
 import { renderApp } from '@test/support/render-app';
 
-it('acceptance 1: a fresh install shows the empty state, Add lead and a rate of "–"', async () => {
+test('acceptance 1: a fresh install shows the empty state, Add lead and a rate of "–"', async () => {
   await renderApp();
 
   expect(screen.getByText('No leads yet')).toBeVisible();
@@ -12,7 +12,7 @@ it('acceptance 1: a fresh install shows the empty state, Add lead and a rate of 
   expect(screen.getByLabelText(/^Conversion rate/)).toHaveTextContent(/–/);
 });
 
-it('acceptance 8: 1 converted, 1 lost and 2 new leads give a conversion rate of 25%', async () => {
+test('acceptance 8: 1 converted, 1 lost and 2 new leads give a conversion rate of 25%', async () => {
   const statuses = ['converted', 'lost', 'new', 'new'] as const;
 
   await renderApp({ data: { leads: statuses.map((status) => buildLead({ status })) } });
@@ -20,7 +20,7 @@ it('acceptance 8: 1 converted, 1 lost and 2 new leads give a conversion rate of 
   expect(screen.getByLabelText(/^Conversion rate/)).toHaveTextContent(/25%/);
 });
 
-it('workflow: the count of open leads with no follow-up opens those leads', async () => {
+test('workflow: the count of open leads with no follow-up opens those leads', async () => {
   const leadWithReminder = buildLead({ firstName: 'Mara' });
   const leadWithDoneReminder = buildLead({ firstName: 'Jonas' });
   const leads = [
@@ -41,7 +41,7 @@ it('workflow: the count of open leads with no follow-up opens those leads', asyn
   expect(listLeadNames().sort()).toEqual(['Jonas', 'Sam']);
 });
 
-it('workflow: the count of open leads with no contact for 14 days opens those leads', async () => {
+test('workflow: the count of open leads with no contact for 14 days opens those leads', async () => {
   const createdAt = '2026-12-01T09:00:00.000Z';
   const contacted13DaysAgo = buildLead({ firstName: 'Mara', createdAt });
   const contacted15DaysAgo = buildLead({ firstName: 'Jonas', createdAt });

@@ -12,13 +12,13 @@ import {
   type LeadFormValues,
 } from '@/domain/lead-form';
 import { saveLead } from '@/domain/operations/lead-operations';
+import { useAppState, useDatabase } from '@/hooks/use-app-state';
+import { useCommit } from '@/hooks/use-commit';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useServices } from '@/hooks/use-services';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 
-import { useAppState, useDatabase } from './use-app-state';
 import { useCancelRemindersQuestion } from './use-cancel-reminders-question';
-import { useCommit } from './use-commit';
-import { useDiscardGuard } from './use-discard-guard';
-import { useServices } from './use-services';
 
 interface LeadFormController {
   form: UseFormReturn<LeadFormValues, unknown, LeadChanges>;

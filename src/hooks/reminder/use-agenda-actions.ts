@@ -9,11 +9,10 @@ import {
   snoozeOverdueItems,
 } from '@/domain/operations/agenda-operations';
 import type { Operation } from '@/domain/operations/operation';
-
-import { useStore } from './use-app-state';
-import { useCommit } from './use-commit';
-import { useDateFormatter } from './use-formatters';
-import { useServices } from './use-services';
+import { useStore } from '@/hooks/use-app-state';
+import { useCommit } from '@/hooks/use-commit';
+import { useDateFormatter } from '@/hooks/use-formatters';
+import { useServices } from '@/hooks/use-services';
 
 /** Each action offers Undo, and resolves to whether it was saved. */
 interface AgendaActions {

@@ -14,8 +14,8 @@ import type { Lead, LeadStatus } from '@/domain/lead';
 import { logContact } from '@/domain/operations/contact-operations';
 import { isRepeating } from '@/domain/recurrence';
 import { cleanMultilineText } from '@/domain/text';
+import { useCancelRemindersQuestion } from '@/hooks/lead/use-cancel-reminders-question';
 import { useDatabase, useNow } from '@/hooks/use-app-state';
-import { useCancelRemindersQuestion } from '@/hooks/use-cancel-reminders-question';
 import { useCommit } from '@/hooks/use-commit';
 import { useServices } from '@/hooks/use-services';
 

@@ -1,3 +1,4 @@
+import { CALENDAR_PROBLEM_MESSAGES } from '@/components/reminder/calendar-problem';
 import { showToast } from '@/components/ui/toast';
 import { useDialogs } from '@/components/ui/use-dialogs';
 import { saveReminder, type ReminderKey } from '@/domain/operations/reminder-operations';
@@ -5,8 +6,6 @@ import type { ReminderDraft } from '@/domain/reminder-draft';
 import { cleanText } from '@/domain/text';
 import { useStore } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
-
-import { CALENDAR_PROBLEM_MESSAGES } from './calendar-problem';
 
 /** Resolves to whether the reminder was saved. A calendar failure does not undo the save. */
 type SaveFunction = (

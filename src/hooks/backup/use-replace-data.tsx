@@ -1,3 +1,5 @@
+import { CountTable } from '@/components/backup/count-table';
+import { getUndoableRestoreTime } from '@/components/backup/undoable-restore';
 import { CALENDAR_PROBLEM_MESSAGES } from '@/components/reminder/calendar-problem';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useDialogs } from '@/components/ui/use-dialogs';
@@ -13,9 +15,6 @@ import type { Reminder } from '@/domain/reminder';
 import { useStore } from '@/hooks/use-app-state';
 import { SAVE_FAILED_MESSAGE } from '@/hooks/use-commit';
 import type { AppState } from '@/store/app-state';
-
-import { CountTable } from './count-table';
-import { getUndoableRestoreTime } from './undoable-restore';
 
 /** `origin` is a sentence that tells the user where `snapshot` comes from. */
 type ReplaceFunction = (snapshot: Snapshot, origin: string) => Promise<void>;

@@ -5,9 +5,10 @@ import { getDisplayName, type Lead, type LeadStatus } from '@/domain/lead';
 import { deleteLeads } from '@/domain/operations/lead-operations';
 import { changeStatus } from '@/domain/operations/status-operations';
 import { useDatabase } from '@/hooks/use-app-state';
-import { useCancelRemindersQuestion } from '@/hooks/use-cancel-reminders-question';
 import { useCommit } from '@/hooks/use-commit';
 import { useServices } from '@/hooks/use-services';
+
+import { useCancelRemindersQuestion } from './use-cancel-reminders-question';
 
 interface LeadActions {
   setStatus: (status: LeadStatus) => Promise<void>;

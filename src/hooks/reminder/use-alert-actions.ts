@@ -1,7 +1,6 @@
 import { showErrorToast } from '@/components/ui/toast';
-
-import { useAppState, useStore } from './use-app-state';
-import { useServices } from './use-services';
+import { useAppState, useStore } from '@/hooks/use-app-state';
+import { useServices } from '@/hooks/use-services';
 
 interface AlertActions {
   /** Shows the system prompt, or the system settings once the prompt is no longer allowed. */

@@ -2,8 +2,7 @@ import debounce from 'lodash/debounce';
 import { useEffect, useState } from 'react';
 
 import { searchLeads } from '@/domain/lead-search';
-
-import { useAppState } from './use-app-state';
+import { useAppState } from '@/hooks/use-app-state';
 
 const SEARCH_DELAY_MS = 200;
 

@@ -12,7 +12,7 @@ function renderDashboard(leadFields: Partial<Lead>[]) {
 }
 
 describe('empty state', () => {
-  it('opens the lead form', async () => {
+  test('opens the lead form', async () => {
     const app = await renderApp();
 
     await app.press('Add lead');
@@ -20,7 +20,7 @@ describe('empty state', () => {
     expect(screen.getByLabelText('First name')).toBeVisible();
   });
 
-  it('opens the import screen', async () => {
+  test('opens the import screen', async () => {
     const app = await renderApp();
 
     await app.press('Import leads');
@@ -30,7 +30,7 @@ describe('empty state', () => {
 });
 
 describe('figures', () => {
-  it('shows the open and the converted value', async () => {
+  test('shows the open and the converted value', async () => {
     await renderDashboard([
       { estimatedValue: 1200.1 },
       { status: 'interested', estimatedValue: 300.2 },
@@ -41,7 +41,7 @@ describe('figures', () => {
     expect(screen.getByLabelText('Converted value, £5,000')).toBeVisible();
   });
 
-  it('opens the leads of a status from its bar', async () => {
+  test('opens the leads of a status from its bar', async () => {
     const app = await renderDashboard([{ firstName: 'Jonas' }, { status: 'interested' }]);
 
     await app.press('Interested, 1 lead');
@@ -49,7 +49,7 @@ describe('figures', () => {
     expect(listLeadNames()).toEqual(['Mara']);
   });
 
-  it('shows a status change that was made on another screen', async () => {
+  test('shows a status change that was made on another screen', async () => {
     const app = await renderDashboard([{}]);
     await app.openTab('Leads');
     await app.press(/^Mara, /);
@@ -71,32 +71,32 @@ describe('due today', () => {
     return screen.queryAllByText(/^(Jonas|Mara|Priya)$/).map((text) => text.props.children);
   }
 
-  it('lists overdue items before those of today, and no later ones', async () => {
+  test('lists overdue items before those of today, and no later ones', async () => {
     await renderDashboard([TOMORROW, TODAY, YESTERDAY]);
 
     expect(listRowNames()).toEqual(['Jonas', 'Mara']);
   });
 
-  it('shows an overdue time in red', async () => {
+  test('shows an overdue time in red', async () => {
     await renderDashboard([YESTERDAY]);
 
     expect(screen.getByText(/Yesterday 16:30$/)).toHaveStyle({ color: COLORS.light.error });
   });
 
-  it('lists five items and counts the rest', async () => {
+  test('lists five items and counts the rest', async () => {
     await renderDashboard(Array(7).fill(TODAY));
 
     expect(listRowNames()).toHaveLength(5);
     expect(screen.getByRole('button', { name: '2 more' })).toBeVisible();
   });
 
-  it("keeps room for today's item after a backlog", async () => {
+  test("keeps room for today's item after a backlog", async () => {
     await renderDashboard([...Array(6).fill(YESTERDAY), TODAY]);
 
     expect(listRowNames()).toEqual(['Jonas', 'Jonas', 'Jonas', 'Jonas', 'Mara']);
   });
 
-  it('opens the Reminders tab from "See all"', async () => {
+  test('opens the Reminders tab from "See all"', async () => {
     const app = await renderDashboard([TODAY]);
 
     await app.press('See all');
@@ -104,14 +104,14 @@ describe('due today', () => {
     expect(screen.getByRole('tab', { name: 'Reminders' })).toBeSelected();
   });
 
-  it('names the next item when nothing is due', async () => {
+  test('names the next item when nothing is due', async () => {
     await renderDashboard([TOMORROW]);
 
     expect(screen.getByText('You’re all caught up')).toBeVisible();
     expect(screen.getByText('Next: Priya · Tomorrow 09:00')).toBeVisible();
   });
 
-  it('moves to the new day on return to the app', async () => {
+  test('moves to the new day on return to the app', async () => {
     const app = await renderDashboard([TOMORROW]);
 
     jest.setSystemTime(Date.parse('2027-01-15T07:00:00.000Z'));
@@ -125,7 +125,7 @@ describe('new leads per week', () => {
   const TITLE = 'New leads per week';
   const SUNDAY_LEAD = { createdAt: '2027-01-10T12:00:00.000Z' };
 
-  it('summarizes the highest week for a screen reader', async () => {
+  test('summarizes the highest week for a screen reader', async () => {
     await renderDashboard([SUNDAY_LEAD]);
 
     expect(getChart(TITLE)).toHaveAccessibleName(
@@ -133,7 +133,7 @@ describe('new leads per week', () => {
     );
   });
 
-  it('starts weeks on the first weekday of the phone', async () => {
+  test('starts weeks on the first weekday of the phone', async () => {
     await renderApp({
       data: { leads: [buildLead(SUNDAY_LEAD)] },
       prepare: ({ system }) => (system.locale.firstWeekday = 0),
@@ -145,7 +145,7 @@ describe('new leads per week', () => {
     ]);
   });
 
-  it('selects the column that is tapped', async () => {
+  test('selects the column that is tapped', async () => {
     await renderDashboard([SUNDAY_LEAD]);
     await fireEvent(getChart(TITLE), 'layout', { nativeEvent: { layout: { width: 320 } } });
 

@@ -1,3 +1,9 @@
+import { DestinationSheet, type Destination } from '@/components/backup/destination-sheet';
+import {
+  createExportedFile,
+  EXPORT_FORMATS,
+  type ExportFormat,
+} from '@/components/backup/export-formats';
 import { useOpenOverlay } from '@/components/ui/overlay';
 import { showToast } from '@/components/ui/toast';
 import { useDialogs } from '@/components/ui/use-dialogs';
@@ -9,9 +15,6 @@ import { useStore } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
 import { useServices } from '@/hooks/use-services';
 import type { ExportedFile } from '@/services/files';
-
-import { DestinationSheet, type Destination } from './destination-sheet';
-import { createExportedFile, EXPORT_FORMATS, type ExportFormat } from './export-formats';
 
 /** Asks for a destination, then delivers the file. `database` defaults to the current data. */
 type ExportFunction = (format: ExportFormat, database?: Database) => void;

@@ -79,7 +79,7 @@ function listLabels(pattern: RegExp) {
 
 const TILE_PATTERN = /^(Win rate|Conversion rate|Time to convert|Converted value),/;
 
-it('workflow: analytics shows the all-time rates, time to convert and value', async () => {
+test('workflow: analytics shows the all-time rates, time to convert and value', async () => {
   await openAnalytics('All time');
 
   expect(listLabels(TILE_PATTERN)).toEqual([
@@ -90,7 +90,7 @@ it('workflow: analytics shows the all-time rates, time to convert and value', as
   ]);
 });
 
-it('workflow: analytics for 30 days counts the leads closed or added in them', async () => {
+test('workflow: analytics for 30 days counts the leads closed or added in them', async () => {
   await openAnalytics('30 days');
 
   expect(listLabels(TILE_PATTERN)).toEqual([
@@ -101,7 +101,7 @@ it('workflow: analytics for 30 days counts the leads closed or added in them', a
   ]);
 });
 
-it('workflow: analytics counts the leads that reached each stage', async () => {
+test('workflow: analytics counts the leads that reached each stage', async () => {
   await openAnalytics('All time');
 
   expect(listLabels(/^\w+, \d leads$/)).toEqual([
@@ -112,7 +112,7 @@ it('workflow: analytics counts the leads that reached each stage', async () => {
   ]);
 });
 
-it('workflow: analytics shows conversion and value by source and by category', async () => {
+test('workflow: analytics shows conversion and value by source and by category', async () => {
   await openAnalytics('12 months');
 
   expect(listLabels(/%, \d of \d leads?,/)).toEqual([
@@ -124,7 +124,7 @@ it('workflow: analytics shows conversion and value by source and by category', a
   ]);
 });
 
-it('workflow: analytics charts the converted value by month', async () => {
+test('workflow: analytics charts the converted value by month', async () => {
   await openAnalytics('90 days');
 
   expect(await readChartColumns('Converted value by month')).toEqual([
@@ -135,7 +135,7 @@ it('workflow: analytics charts the converted value by month', async () => {
   ]);
 });
 
-it('workflow: analytics charts the contacts per week', async () => {
+test('workflow: analytics charts the contacts per week', async () => {
   await openAnalytics('30 days');
 
   expect(await readChartColumns('Contacts per week')).toEqual([
@@ -147,7 +147,7 @@ it('workflow: analytics charts the contacts per week', async () => {
   ]);
 });
 
-it.each([
+test.each([
   ['All time', 'Referral', ['Ada', 'Cleo', 'Dev']],
   ['30 days', 'Referral', ['Cleo', 'Dev']],
   ['30 days', 'No category', ['Cleo', 'Eve', 'Finn']],

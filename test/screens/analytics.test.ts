@@ -10,21 +10,21 @@ async function openAnalytics(data: Partial<DataSet>) {
   return app;
 }
 
-it('shows "–" for the figures that need a closed lead', async () => {
+test('shows "–" for the figures that need a closed lead', async () => {
   await openAnalytics({ leads: [buildLead()] });
 
   expect(screen.getByLabelText(/^Win rate, –/)).toBeVisible();
   expect(screen.getByLabelText(/^Time to convert, –/)).toBeVisible();
 });
 
-it('replaces each chart that has no data with what to do next', async () => {
+test('replaces each chart that has no data with what to do next', async () => {
   await openAnalytics({ leads: [buildLead()] });
 
   expect(screen.getByText('Convert a lead that has a value.')).toBeVisible();
   expect(screen.getByText('Log a call or a message on a lead.')).toBeVisible();
 });
 
-it('suggests a longer period when no lead was added in the selected one', async () => {
+test('suggests a longer period when no lead was added in the selected one', async () => {
   const app = await openAnalytics({
     leads: [buildLead({ createdAt: '2026-06-01T09:00:00.000Z' })],
   });
@@ -34,7 +34,7 @@ it('suggests a longer period when no lead was added in the selected one', async 
   expect(screen.getByText('No leads were added in this period. Try a longer one.')).toBeVisible();
 });
 
-it('names the first day of the selected period', async () => {
+test('names the first day of the selected period', async () => {
   const app = await openAnalytics({ leads: [buildLead()] });
 
   await app.press('12 months', 'radio');
@@ -42,7 +42,7 @@ it('names the first day of the selected period', async () => {
   expect(screen.getByText(/closed since 1 Feb 2026/)).toBeVisible();
 });
 
-it('shows the rest of a long source list on request', async () => {
+test('shows the rest of a long source list on request', async () => {
   const sources = [...'ABCDEFGHI'].map((letter) => ({ id: letter, name: `Fair ${letter}` }));
   const leads = sources.map((source) => buildLead({ sourceId: source.id }));
   const app = await openAnalytics({ leads, sources });
@@ -53,7 +53,7 @@ it('shows the rest of a long source list on request', async () => {
   expect(screen.getAllByText(/^Fair /)).toHaveLength(9);
 });
 
-it('shows the empty state after the last lead is deleted from a notification', async () => {
+test('shows the empty state after the last lead is deleted from a notification', async () => {
   const app = await renderApp({
     data: { leads: [buildLead({ nextFollowUpAt: '2027-01-14T11:00:00.000Z' })] },
     prepare: ({ notifications }) => notifications.requestPermission(),

@@ -1,3 +1,4 @@
+import { ContactLogSheet } from '@/components/contact/contact-log-sheet';
 import { useOpenOverlay } from '@/components/ui/overlay';
 import { showErrorToast } from '@/components/ui/toast';
 import type { AgendaItem } from '@/domain/agenda';
@@ -5,8 +6,6 @@ import { getContactUrl, type LinkChannel } from '@/domain/contact-links';
 import type { Lead } from '@/domain/lead';
 import { useServices } from '@/hooks/use-services';
 import { useSharedInstance } from '@/hooks/use-shared-instance';
-
-import { ContactLogSheet } from './contact-log-sheet';
 
 /** iOS also reports a failure when the user cancels its call prompt, so these fit both cases. */
 const OPEN_FAILED_MESSAGES: Record<LinkChannel, string> = {

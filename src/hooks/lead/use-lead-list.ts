@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { Lead } from '@/domain/lead';
 import { filterLeads, normalizeFilter, type LeadFilter } from '@/domain/lead-filter';
 import { sortLeads, type LeadSort } from '@/domain/lead-sort';
+import { useDatabase, useNow } from '@/hooks/use-app-state';
 
-import { useDatabase, useNow } from './use-app-state';
 import { useLeadSearch } from './use-lead-search';
 
 interface LeadList {
