@@ -3,7 +3,6 @@ import type { Page } from 'playwright-core';
 import {
   fillField,
   findControl,
-  findText,
   openLead,
   openTab,
   pressControl,
