@@ -76,9 +76,26 @@ export function putRecords<T extends LeadRecord>(
   collection: Collection<T>,
   records: readonly T[],
 ): Collection<T> {
-  return updatePartitions(collection, records, (partition, partitionRecords) => [
-    ...indexById([...partition, ...partitionRecords]).values(),
-  ]);
+  return updatePartitions(collection, records, (partition, partitionRecords) => {
+    const remainingRecords = indexById(partitionRecords);
+    const existingRecords = partition.map((record) => {
+      const replacement = remainingRecords.get(record.id);
+      if (replacement) remainingRecords.delete(record.id);
+      return replacement ?? record;
+    });
+    return existingRecords.concat([...remainingRecords.values()]);
+  });
+}
+
+/** Adds the records of `additions`, whose ids must all be new. */
+export function appendCollections<T extends LeadRecord>(
+  collection: Collection<T>,
+  additions: readonly Collection<T>[],
+): Collection<T> {
+  return collection.map((partition, index) => {
+    const records = flatten(additions.map((addition) => getPartition(addition, index)));
+    return records.length > 0 ? partition.concat(records) : partition;
+  });
 }
 
 export function removeRecords<T extends LeadRecord>(

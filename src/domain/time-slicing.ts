@@ -1,4 +1,4 @@
-const MAX_SLICE_DURATION_MS = 25;
+const MAX_SLICE_DURATION_MS = 20;
 
 /** Receives the completed fraction of a long task, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;

@@ -1,5 +1,5 @@
 import { showErrorToast, showToast } from '@/components/ui/toast';
-import type { Commit, Operation } from '@/domain/operations/operation';
+import type { AsyncOperation, Commit, Operation } from '@/domain/operations/operation';
 import { undoCommit } from '@/domain/operations/undo-operation';
 import type { ProgressListener } from '@/domain/time-slicing';
 import type { AppStore } from '@/store/app-store';
@@ -17,7 +17,7 @@ interface CommitOptions {
 
 /** Resolves to undefined, after telling the user, if the write failed. */
 type CommitFunction = (
-  operation: Operation,
+  operation: Operation | AsyncOperation,
   options?: CommitOptions,
 ) => Promise<Commit | undefined>;
 
@@ -32,7 +32,7 @@ async function undoWithFeedback(store: AppStore, commit: Commit): Promise<void> 
 
 async function commitWithFeedback(
   store: AppStore,
-  operation: Operation,
+  operation: Operation | AsyncOperation,
   { undoMessage, undoDetail, onProgress }: CommitOptions = {},
 ): Promise<Commit | undefined> {
   try {

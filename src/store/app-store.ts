@@ -1,7 +1,12 @@
 import isEqual from 'lodash/isEqual';
 
 import { createDatabase, haveRecordsChanged, type Database, type DataSet } from '@/domain/database';
-import type { Commit, Operation, OperationContext } from '@/domain/operations/operation';
+import type {
+  AsyncOperation,
+  Commit,
+  Operation,
+  OperationContext,
+} from '@/domain/operations/operation';
 import { createDefaultSettings, type Settings } from '@/domain/settings';
 import type { ProgressListener } from '@/domain/time-slicing';
 import type { Services } from '@/services/services';
@@ -69,13 +74,14 @@ export class AppStore {
   }
 
   /** Applies `operation` atomically. If it rejects, neither memory nor storage has changed. */
-  commit(operation: Operation, onProgress?: ProgressListener): Promise<Commit> {
+  commit(operation: Operation | AsyncOperation, onProgress?: ProgressListener): Promise<Commit> {
     return this.queue.run(async () => {
       const { database: before, loadStatus } = this.state.getState();
       if (loadStatus !== 'ready')
         throw new Error(`Cannot commit while loadStatus is ${loadStatus}`);
       const context = this.createContext();
-      const after = recordChangeTime({ before, after: operation(before, context) }, context.now);
+      const changed = await operation(before, context);
+      const after = recordChangeTime({ before, after: changed }, context.now);
       if (after === before) return { before, after };
       await this.storage.commitChanges(after, onProgress);
       return this.publishCommit({ before, after });

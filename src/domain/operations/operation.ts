@@ -12,6 +12,9 @@ export interface OperationContext {
  */
 export type Operation = (database: Database, context: OperationContext) => Database;
 
+/** An `Operation` that runs in time slices. No other commit starts until it has finished. */
+export type AsyncOperation = (database: Database, context: OperationContext) => Promise<Database>;
+
 /** Returns an operation that applies `operations` in order, in one commit. */
 export function combineOperations(operations: readonly Operation[]): Operation {
   return (database, context) =>

@@ -4,8 +4,8 @@ import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
 
 import {
+  appendCollections,
   createCollection,
-  getPartition,
   listRecords,
   type Collection,
   type LeadRecord,
@@ -93,12 +93,6 @@ function createRecordReader<T extends { id: string }>(
   };
 }
 
-function concatCollections<T extends LeadRecord>(collections: Collection<T>[]): Collection<T> {
-  return createCollection<T>([]).map((partition, index) =>
-    partition.concat(...collections.map((collection) => getPartition(collection, index))),
-  );
-}
-
 /** Validates the fields, id and references of every record. Rejects with a `BackupError`. */
 export async function readRecords(
   document: BackupDocument,
@@ -126,7 +120,10 @@ export async function readRecords(
     };
     const batches = chunk(document[listName], BATCH_RECORD_COUNT);
     const reportProgress = (): void => onProgress(readCount / totalCount);
-    return concatCollections(await mapInTimeSlices(batches, readBatch, reportProgress));
+    return appendCollections(
+      createCollection<T>([]),
+      await mapInTimeSlices(batches, readBatch, reportProgress),
+    );
   };
 
   const labels = {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDialogs } from '@/components/ui/use-dialogs';
 import { listRecords } from '@/domain/collection';
 import { importLeads } from '@/domain/operations/import-operations';
+import { getStageListener } from '@/domain/progress';
 import { mapColumns } from '@/formats/import/column-mapping';
 import { applyCommonLabels, type CommonLabels } from '@/formats/import/common-labels';
 import type { ColumnMapping } from '@/formats/import/import-field';
@@ -76,7 +77,9 @@ export function useImportDraft(): [ImportDraft | undefined, ImportDraftActions] 
       applyCommonLabels(lead, draft.commonLabels),
     );
     const result = await runWithProgress('Importing leads', (onProgress) =>
-      commit(importLeads(leads), { onProgress }),
+      commit(importLeads(leads, getStageListener(onProgress, 0, 0.5)), {
+        onProgress: getStageListener(onProgress, 0.5, 1),
+      }),
     );
     if (!result) return;
     haptics.playConfirmation();

@@ -2,6 +2,7 @@ import debounce from 'lodash/debounce';
 import { useEffect, useState } from 'react';
 
 import { searchLeads } from '@/domain/lead-search';
+import { yieldToEventLoop } from '@/domain/time-slicing';
 import { useAppState } from '@/hooks/use-app-state';
 
 const SEARCH_DELAY_MS = 200;
@@ -33,9 +34,12 @@ export function useLeadSearch(text: string): SearchResult | undefined {
   useEffect(() => {
     if (!query) return undefined;
     let isCurrent = true;
-    void searchLeads({ leads, notes }, query, regionCode).then((leadIds) => {
-      if (isCurrent) setResult({ query, leadIds });
-    });
+    // The first time slice must not add to the render that started it.
+    void yieldToEventLoop()
+      .then(() => searchLeads({ leads, notes }, query, regionCode))
+      .then((leadIds) => {
+        if (isCurrent) setResult({ query, leadIds });
+      });
     return () => {
       isCurrent = false;
     };

@@ -19,8 +19,8 @@ function buildImportedLead(fields: Partial<ImportedLead> = {}): ImportedLead {
   return { firstName: 'Bo', priority: 'medium', status: 'new', notes: [], ...fields };
 }
 
-function runImport(leads: ImportedLead[], before = buildDatabase()) {
-  return { before, after: importLeads(leads)(before, buildContext()) };
+async function runImport(leads: ImportedLead[], before = buildDatabase()) {
+  return { before, after: await importLeads(leads)(before, buildContext()) };
 }
 
 function findLeadByName(database: Database, firstName: string) {
@@ -28,8 +28,10 @@ function findLeadByName(database: Database, firstName: string) {
 }
 
 describe('importLeads', () => {
-  test('adds each lead with its notes and a created activity', () => {
-    const { after } = runImport([buildImportedLead({ status: 'lost', notes: ['One', 'Two'] })]);
+  test('adds each lead with its notes and a created activity', async () => {
+    const { after } = await runImport([
+      buildImportedLead({ status: 'lost', notes: ['One', 'Two'] }),
+    ]);
 
     const { leads, notes, activities } = getDataSet(after);
     const leadId = leads[0].id;
@@ -40,27 +42,27 @@ describe('importLeads', () => {
     expect(activities).toMatchObject([{ leadId, kind: 'created', toStatus: 'lost' }]);
   });
 
-  test('keeps the created date of the file', () => {
+  test('keeps the created date of the file', async () => {
     const createdAt = '2026-11-02T09:00:00.000Z';
 
-    const { after } = runImport([buildImportedLead({ createdAt })]);
+    const { after } = await runImport([buildImportedLead({ createdAt })]);
 
     expect(findLeadByName(after, 'Bo')).toMatchObject({ createdAt, statusChangedAt: createdAt });
   });
 
-  test('uses the time of the import when the file has no created date', () => {
-    const { after } = runImport([buildImportedLead()]);
+  test('uses the time of the import when the file has no created date', async () => {
+    const { after } = await runImport([buildImportedLead()]);
 
     expect(findLeadByName(after, 'Bo').createdAt).toBe(new Date(NOW).toISOString());
   });
 
-  test('reuses a source whatever its case, and creates a new one once', () => {
+  test('reuses a source whatever its case, and creates a new one once', async () => {
     const before = buildDatabase({ sources: [{ id: 'web', name: 'Web' }] });
     const leads = ['WEB', 'Fair', 'fair'].map((source) =>
       buildImportedLead({ firstName: source, source }),
     );
 
-    const { after } = runImport(leads, before);
+    const { after } = await runImport(leads, before);
 
     expect(after.sources.map(({ name }) => name)).toEqual(['Web', 'Fair']);
     expect(findLeadByName(after, 'WEB').sourceId).toBe('web');
@@ -72,9 +74,9 @@ describe('undoImport', () => {
   const BO = buildImportedLead({ source: 'Fair', notes: ['Prefers mornings'] });
   const EK = buildImportedLead({ firstName: 'Ek', source: 'Flyer', category: 'Buyers' });
 
-  test('restores the records and labels from before the import', () => {
+  test('restores the records and labels from before the import', async () => {
     const before = buildDatabase({ leads: [buildLead()], sources: [{ id: 'web', name: 'Web' }] });
-    const commit = runImport([BO, EK], before);
+    const commit = await runImport([BO, EK], before);
 
     const undone = undoImport(commit)(commit.after, buildContext());
 
@@ -96,8 +98,8 @@ describe('undoImport', () => {
       'an activity',
       (lead) => (database) => withRecords(database, { activities: [buildActivity(lead)] }),
     ],
-  ])('keeps a lead with %s, and its source', (_, createEdit) => {
-    const commit = runImport([BO, EK]);
+  ])('keeps a lead with %s, and its source', async (_, createEdit) => {
+    const commit = await runImport([BO, EK]);
     const edited = createEdit(findLeadByName(commit.after, 'Bo'))(commit.after, buildContext());
 
     const undone = undoImport(commit)(edited, buildContext());
@@ -108,8 +110,8 @@ describe('undoImport', () => {
     expect(sources).toMatchObject([{ name: 'Fair' }]);
   });
 
-  test('keeps a lead that was added by hand after the import', () => {
-    const commit = runImport([BO]);
+  test('keeps a lead that was added by hand after the import', async () => {
+    const commit = await runImport([BO]);
     const mara = buildLead();
 
     const undone = undoImport(commit)(withRecords(commit.after, { leads: [mara] }), buildContext());
@@ -118,8 +120,8 @@ describe('undoImport', () => {
     expect(countImportedLeads(commit, undone)).toBe(0);
   });
 
-  test('does not bring back a lead that was deleted after the import', () => {
-    const commit = runImport([BO, EK]);
+  test('does not bring back a lead that was deleted after the import', async () => {
+    const commit = await runImport([BO, EK]);
     const edited = deleteLeads([findLeadByName(commit.after, 'Bo').id])(
       commit.after,
       buildContext(),
