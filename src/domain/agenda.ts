@@ -79,7 +79,7 @@ export function getLeadAgenda({ leads, reminders }: AgendaSource, leadId: string
   return buildAgenda(getRecordsOfLead(leads, leadId), getRecordsOfLead(reminders, leadId));
 }
 
-/** Maps each lead id to the lead's next follow-up, which is its earliest agenda item. */
+/** Maps each lead id to the lead's next follow-up, which is its earliest item, in due order. */
 export const getNextItemsByLeadId = memoizeByReference(
   (agenda: readonly AgendaItem[]): ReadonlyMap<string, AgendaItem> => {
     const nextItems = new Map<string, AgendaItem>();

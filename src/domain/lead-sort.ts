@@ -1,7 +1,8 @@
+import partition from 'lodash/partition';
+
 import { getAgenda, getNextItemsByLeadId } from './agenda';
 import type { Database } from './database';
 import { getDisplayName, isOpenStatus, type Lead } from './lead';
-import { memoizeByReference } from './memoize';
 import { compareText, foldText } from './text';
 
 export const LEAD_SORTS = ['follow-up', 'updated', 'value', 'name'] as const;
@@ -9,13 +10,11 @@ export type LeadSort = (typeof LEAD_SORTS)[number];
 
 type SortSource = Pick<Database, 'leads' | 'reminders'>;
 
-const getNameKey = memoizeByReference((lead: Lead): string => foldText(getDisplayName(lead)));
-
 function compareUpdateTimes(first: Lead, second: Lead): number {
   return compareText(second.updatedAt, first.updatedAt);
 }
 
-/** Sorts by ascending key, which is computed once for each lead. */
+/** Sorts by ascending key, which is computed once for each lead. Ties put the latest update first. */
 function sortByKey<Key extends string | number>(
   leads: readonly Lead[],
   getKey: (lead: Lead) => Key,
@@ -29,21 +28,27 @@ function sortByKey<Key extends string | number>(
     .map(({ lead }) => lead);
 }
 
-/** Leads with no follow-up or no value come last. Ties put the latest update first. */
+/** Leads with a follow-up take the agenda's order. Open leads without one precede closed ones. */
+function sortByFollowUp(leads: readonly Lead[], source: SortSource): Lead[] {
+  const nextItems = getNextItemsByLeadId(getAgenda(source));
+  const includedLeads = new Set(leads);
+  const plannedLeads = Array.from(nextItems.values(), (item) => item.lead).filter((lead) =>
+    includedLeads.has(lead),
+  );
+  const otherLeads = leads.filter((lead) => !nextItems.has(lead.id)).sort(compareUpdateTimes);
+  return plannedLeads.concat(...partition(otherLeads, (lead) => isOpenStatus(lead.status)));
+}
+
+/** `leads` must be records of `source`. Leads with no follow-up or no value come last. */
 export function sortLeads(leads: readonly Lead[], sort: LeadSort, source: SortSource): Lead[] {
   switch (sort) {
-    case 'follow-up': {
-      const nextItems = getNextItemsByLeadId(getAgenda(source));
-      // Among leads with no follow-up, open ones come before closed ones.
-      const getFallbackTime = (lead: Lead): number =>
-        isOpenStatus(lead.status) ? Number.MAX_VALUE : Infinity;
-      return sortByKey(leads, (lead) => nextItems.get(lead.id)?.dueTime ?? getFallbackTime(lead));
-    }
+    case 'follow-up':
+      return sortByFollowUp(leads, source);
     case 'updated':
       return [...leads].sort(compareUpdateTimes);
     case 'value':
       return sortByKey(leads, (lead) => -(lead.estimatedValue ?? -Infinity));
     case 'name':
-      return sortByKey(leads, getNameKey);
+      return sortByKey(leads, (lead) => foldText(getDisplayName(lead)));
   }
 }

@@ -2,7 +2,6 @@ import debounce from 'lodash/debounce';
 import { useEffect, useState } from 'react';
 
 import { searchLeads } from '@/domain/lead-search';
-import { yieldToEventLoop } from '@/domain/time-slicing';
 import { useAppState } from '@/hooks/use-app-state';
 
 const SEARCH_DELAY_MS = 200;
@@ -12,38 +11,27 @@ interface SearchResult {
   leadIds: ReadonlySet<string>;
 }
 
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  const [scheduleUpdate] = useState(() => debounce(setDebouncedText, SEARCH_DELAY_MS));
-  useEffect(() => {
-    scheduleUpdate(text);
-    return () => scheduleUpdate.cancel();
-  }, [scheduleUpdate, text]);
-  return debouncedText;
-}
-
 /** Returns the latest finished search. Undefined while `text` is empty or has no result yet. */
 export function useLeadSearch(text: string): SearchResult | undefined {
   const leads = useAppState((state) => state.database.leads);
   const notes = useAppState((state) => state.database.notes);
   const regionCode = useAppState((state) => state.locale.regionCode);
-  const query = useDebouncedText(text);
   const [result, setResult] = useState<SearchResult>();
   if (!text && result) setResult(undefined);
 
   useEffect(() => {
-    if (!query) return undefined;
+    if (!text) return undefined;
     let isCurrent = true;
-    // The first time slice must not add to the render that started it.
-    void yieldToEventLoop()
-      .then(() => searchLeads({ leads, notes }, query, regionCode))
-      .then((leadIds) => {
-        if (isCurrent) setResult({ query, leadIds });
-      });
+    const search = debounce(async () => {
+      const leadIds = await searchLeads({ leads, notes }, text, regionCode);
+      if (isCurrent) setResult({ query: text, leadIds });
+    }, SEARCH_DELAY_MS);
+    void search();
     return () => {
       isCurrent = false;
+      search.cancel();
     };
-  }, [leads, notes, query, regionCode]);
+  }, [leads, notes, text, regionCode]);
 
   return result;
 }
