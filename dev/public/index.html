@@ -49,6 +49,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* As on a phone, focusing a field in a sheet that is still opening scrolls no container. */
+      #root [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
       /* react-native-safe-area-context reads the insets from this element's padding. */
       body > [style*='safe-area-inset-top'] {
         padding: 47px 0 34px !important;

@@ -45,8 +45,8 @@ async function openPreview(page: Page, content: string): Promise<void> {
 
 async function importList(page: Page): Promise<void> {
   await openPreview(page, UNTIDY_LIST);
-  await pressControl(page, 'Import 3 leads');
-  await findText(page, '3 leads imported').waitFor();
+  await pressControl(page, /^Import \d+ leads$/);
+  await findText(page, /leads imported$/).waitFor();
 }
 
 async function openContacts(page: Page): Promise<void> {

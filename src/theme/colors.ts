@@ -10,6 +10,7 @@ const LIGHT_COLORS = {
   /** The selected segment of a segmented control. */
   raised: '#FFFFFF',
   border: '#E0E8E4',
+  chipBorder: '#D5DFDA',
   inputBorder: '#83918B',
   text: '#0D0F0E',
   textSecondary: '#5B6662',
@@ -51,6 +52,7 @@ const DARK_COLORS: Colors = {
   track: '#232B27',
   raised: '#36423D',
   border: '#2A332F',
+  chipBorder: '#404B46',
   inputBorder: '#6B7872',
   text: '#F1F5F3',
   textSecondary: '#A0ADA7',

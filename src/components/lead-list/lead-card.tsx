@@ -45,11 +45,13 @@ interface FollowUpSummary {
 }
 
 function useFollowUpSummary(lead: Lead, dueTime: number | undefined): FollowUpSummary {
-  const { formatDate, formatDay, formatDayAndTime } = useDateFormatter();
+  const { formatDate, formatDayAndTime } = useDateFormatter();
   const now = useNow();
   if (dueTime === undefined) {
-    const closingDay = formatDay(Date.parse(lead.statusChangedAt), now);
-    const text = isOpenStatus(lead.status) ? 'No follow-up' : `Closed · ${closingDay}`;
+    const closingDate = formatDate(Date.parse(lead.statusChangedAt), now);
+    const text = isOpenStatus(lead.status)
+      ? 'No follow-up'
+      : `${lead.status === 'lost' ? 'Lost' : 'Won'} ${closingDate}`;
     return { text, spokenText: text, isOverdue: false };
   }
   const isWithinOneDay = Math.abs(differenceInCalendarDays(dueTime, now)) <= 1;
