@@ -24,6 +24,7 @@ export function SwitchRow({ label, icon, value, onChange }: SwitchRowProps): Rea
       <Switch
         // Unlike `View`, `Switch` does not translate `aria-label` for the phone.
         accessibilityLabel={label}
+        accessible
         style={tw`self-center`}
         value={value}
         onValueChange={onChange}
