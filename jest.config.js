@@ -16,8 +16,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'expo',
-  'fast-check',
-  'pure-rand',
   'react-error-boundary',
   'react-native',
   'standard-navigation',

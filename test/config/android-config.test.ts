@@ -32,13 +32,22 @@ async function readPermissionElements(
   return (xml as AndroidConfig.Manifest.AndroidManifest).manifest['uses-permission'] ?? [];
 }
 
+function listLibraryManifestPaths(): string[] {
+  const { packages } = JSON.parse(
+    fs.readFileSync(path.join(PROJECT_ROOT, 'package-lock.json'), 'utf8'),
+  );
+  return Object.keys(packages)
+    .filter((packagePath) => packagePath.startsWith('node_modules/'))
+    .map((packagePath) =>
+      path.join(PROJECT_ROOT, packagePath, 'android/src/main/AndroidManifest.xml'),
+    )
+    .filter((manifestPath) => fs.existsSync(manifestPath));
+}
+
 /** Merges the libraries' and the app's permissions in Gradle's order of priority. */
 async function getMergedPermissions(buildType: 'debug' | 'release'): Promise<string[]> {
-  const libraryManifestPaths = fs
-    .globSync('node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml', { cwd: PROJECT_ROOT })
-    .map((relativePath) => path.join(PROJECT_ROOT, relativePath));
   const manifestPaths = [
-    ...libraryManifestPaths,
+    ...listLibraryManifestPaths(),
     getManifestPath('main'),
     getManifestPath(buildType),
   ];
