@@ -14,18 +14,25 @@ function compareUpdateTimes(first: Lead, second: Lead): number {
   return compareText(second.updatedAt, first.updatedAt);
 }
 
-/** Sorts by ascending key, which is computed once for each lead. Ties put the latest update first. */
-function sortByKey<Key extends string | number>(
+/**
+ * Sorts the distinct keys alone, and puts the latest update first within a key. Without
+ * `compareKeys`, the engine compares strings natively, which is much faster with no JIT.
+ */
+function sortByKey<Key>(
   leads: readonly Lead[],
   getKey: (lead: Lead) => Key,
+  compareKeys?: (first: Key, second: Key) => number,
 ): Lead[] {
-  return leads
-    .map((lead) => ({ lead, key: getKey(lead) }))
-    .sort((first, second) => {
-      if (first.key === second.key) return compareUpdateTimes(first.lead, second.lead);
-      return first.key < second.key ? -1 : 1;
-    })
-    .map(({ lead }) => lead);
+  const leadsByKey = new Map<Key, Lead[]>();
+  for (const lead of leads) {
+    const key = getKey(lead);
+    const equalLeads = leadsByKey.get(key);
+    if (equalLeads) equalLeads.push(lead);
+    else leadsByKey.set(key, [lead]);
+  }
+  return [...leadsByKey.keys()]
+    .sort(compareKeys)
+    .flatMap((key) => leadsByKey.get(key)?.sort(compareUpdateTimes) ?? []);
 }
 
 /** Leads with a follow-up take the agenda's order. Open leads without one precede closed ones. */
@@ -47,7 +54,11 @@ export function sortLeads(leads: readonly Lead[], sort: LeadSort, source: SortSo
     case 'updated':
       return [...leads].sort(compareUpdateTimes);
     case 'value':
-      return sortByKey(leads, (lead) => -(lead.estimatedValue ?? -Infinity));
+      return sortByKey(
+        leads,
+        (lead) => lead.estimatedValue ?? -1,
+        (first, second) => second - first,
+      );
     case 'name':
       return sortByKey(leads, (lead) => foldText(getDisplayName(lead)));
   }

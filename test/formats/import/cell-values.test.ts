@@ -1,4 +1,4 @@
-import { createColumnFile, inspectContent, readLeads } from './import-helpers';
+import { createColumnFile, inspectContent, readLeads } from '@test/support/import-files';
 
 async function readCell(header: string, cell: string) {
   const { leads, problems } = await inspectContent(createColumnFile(header, [cell]));

@@ -1,6 +1,5 @@
 import { findFieldByHeader } from '@/formats/import/header-aliases';
-
-import { inspectContent, readLeads } from './import-helpers';
+import { inspectContent, readLeads } from '@test/support/import-files';
 
 test.each([
   ['Given Name', 'firstName'],

@@ -1,8 +1,7 @@
 import type { Lead } from '@/domain/lead';
 import { DuplicateIndex } from '@/formats/import/duplicate-index';
 import { buildLead } from '@test/support/builders';
-
-import { inspectContent } from './import-helpers';
+import { inspectContent } from '@test/support/import-files';
 
 const MARA = {
   firstName: 'Mara',

@@ -9,8 +9,7 @@ import { mapColumns } from '@/formats/import/column-mapping';
 import { buildPreview, listLeadsToImport } from '@/formats/import/preview';
 import { readImportFile } from '@/formats/import/read-file';
 import { buildDatabase, buildLead, buildNote } from '@test/support/builders';
-
-import { createFile } from './import-helpers';
+import { createFile } from '@test/support/import-files';
 
 // Includes the delimiters, the formula prefixes and words that the importer treats specially.
 const unit = fc.oneof(

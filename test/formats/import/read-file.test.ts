@@ -1,7 +1,6 @@
 import { MAX_BYTE_COUNT, MAX_ROW_COUNT } from '@/formats/import/limits';
 import { readImportFile } from '@/formats/import/read-file';
-
-import { createFile, createWorkbook, inspectContent, readLeads } from './import-helpers';
+import { createFile, createWorkbook, inspectContent, readLeads } from '@test/support/import-files';
 
 function createList(rowCount: number) {
   return `Name\n${'Mara\n'.repeat(rowCount)}`;

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { createWorkbook, inspectContent } from './import-helpers';
+import { createWorkbook, inspectContent } from '@test/support/import-files';
 
 const HEADER = ['Name', 'Company', 'Phone', 'Email', 'Status', 'Value', 'Follow-up'];
 const ROWS = [

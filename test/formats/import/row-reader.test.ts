@@ -7,8 +7,7 @@ import { applyCommonLabels } from '@/formats/import/common-labels';
 import { IMPORT_FIELD_NAMES, type ImportField } from '@/formats/import/import-field';
 import { splitNote } from '@/formats/import/note-splitting';
 import { readRow } from '@/formats/import/row-reader';
-
-import { createColumnFile, inspectContent, readLeads } from './import-helpers';
+import { createColumnFile, inspectContent, readLeads } from '@test/support/import-files';
 
 test('unmapped columns go into one note, after their headers', async () => {
   const [lead] = await readLeads('Name,City,Position,Notes\nMara,Leeds,Buyer,Call after 5');

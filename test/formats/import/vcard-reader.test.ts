@@ -1,4 +1,4 @@
-import { inspectContent, readLeads } from './import-helpers';
+import { inspectContent, readLeads } from '@test/support/import-files';
 
 function createCard(version: string, ...lines: string[]) {
   return ['BEGIN:VCARD', `VERSION:${version}`, ...lines, 'END:VCARD', ''].join('\r\n');
