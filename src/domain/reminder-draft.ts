@@ -1,5 +1,6 @@
 import { getLeadAgenda, type AgendaItem } from './agenda';
 import type { Database } from './database';
+import { getPastTimeWarning } from './past-time';
 import { QUICK_DATES } from './quick-dates';
 import { isRepeating } from './recurrence';
 import { isAlertTimeMissed, type Repeat, type ReminderType } from './reminder';
@@ -46,8 +47,7 @@ export function getDraftWarning(
   { dueTime, offsetMin }: ReminderDraft,
   now: number,
 ): string | undefined {
-  if (dueTime <= now) return 'This time is in the past';
-  if (!isAlertTimeMissed({ dueAt: new Date(dueTime).toISOString(), offsetMin }, now))
-    return undefined;
-  return 'Too soon for an early alert. It will ring at this time.';
+  return isAlertTimeMissed({ dueAt: new Date(dueTime).toISOString(), offsetMin }, now)
+    ? 'Too soon for an early alert. It will ring at this time.'
+    : getPastTimeWarning(dueTime, now);
 }

@@ -4,6 +4,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { DateTimeBoxes, QuickDateChips } from '@/components/ui/date-time-field';
 import { Field } from '@/components/ui/field';
 import type { AgendaItem } from '@/domain/agenda';
+import { getPastTimeWarning } from '@/domain/past-time';
 import { FOLLOW_UP_DATES, QUICK_DATES } from '@/domain/quick-dates';
 import { isRepeating } from '@/domain/recurrence';
 import { useNow } from '@/hooks/use-app-state';
@@ -39,7 +40,7 @@ export function FollowUpChoice({ value, onChange, plannedItem }: FollowUpChoiceP
   return (
     <Field
       label="Next follow-up"
-      warning={value !== null && value < now ? 'This time is in the past' : undefined}
+      warning={value === null ? undefined : getPastTimeWarning(value, now)}
     >
       <ChipRow>
         <QuickDateChips

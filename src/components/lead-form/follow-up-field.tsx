@@ -6,6 +6,7 @@ import { DateTimeBoxes, QuickDateChips } from '@/components/ui/date-time-field';
 import { Field } from '@/components/ui/field';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { LeadFormValues } from '@/domain/lead-form';
+import { getPastTimeWarning } from '@/domain/past-time';
 import { FOLLOW_UP_DATES, QUICK_DATES } from '@/domain/quick-dates';
 
 import { PlannedItemNote } from './planned-item-note';
@@ -15,7 +16,6 @@ export function FollowUpField({ leadId }: { leadId: string }): ReactNode {
   // The store's `now` advances only when an item falls due, which is too coarse for the warning.
   const [lastChangeTime, setLastChangeTime] = useState(() => Date.now());
   const dueTime = field.value ? Date.parse(field.value) : undefined;
-  const isInPast = dueTime !== undefined && dueTime < lastChangeTime;
 
   function setDueTime(time: number): void {
     setLastChangeTime(Date.now());
@@ -43,7 +43,7 @@ export function FollowUpField({ leadId }: { leadId: string }): ReactNode {
         <Field
           label="Next follow-up"
           isLabelHidden
-          warning={isInPast ? 'This time is in the past' : undefined}
+          warning={getPastTimeWarning(dueTime, lastChangeTime)}
         >
           <DateTimeBoxes value={dueTime} onChange={setDueTime} />
         </Field>
