@@ -11,14 +11,14 @@ import {
 
 import type { Scene } from './scene';
 
-const CLEAN_LIST = `Contact,Organisation,Mobile,E-mail,Stage,Deal value,City
+const VALID_CSV = `Contact,Organisation,Mobile,E-mail,Stage,Deal value,City
 Amara Nwosu,Linden Studio,07700 900701,amara@linden.example,Qualified,12500,Leeds
 Bruno Costa,Costa & Sons,07700 900702,bruno@costa.example,Open,4800,York
 Chloé Martin,Yew Dental,07700 900703,chloe@yew.example,Working,900,Hull
 Dev Malhotra,,07700 900704,,Closed won,21000,Leeds
 Eilidh Fraser,Fraser Lettings,,eilidh@fraser.example,Open,,Ripon`;
 
-const UNTIDY_LIST = `Trade fair, January
+const CSV_WITH_PROBLEMS = `Trade fair, January
 Name,Company,Phone,Email,Value,Follow-up
 Amara Nwosu,Linden Studio,07700 900701,amara@linden.example,12500,03/04/2027
 Maximiliana Featherstonehaugh-Cholmondeley de la Torre y Vega,Consolidated Intercontinental Property Holdings Limited,07700 900705,,999999999.99,
@@ -44,7 +44,7 @@ async function openPreview(page: Page, content: string): Promise<void> {
 }
 
 async function importList(page: Page): Promise<void> {
-  await openPreview(page, UNTIDY_LIST);
+  await openPreview(page, CSV_WITH_PROBLEMS);
   await pressControl(page, /^Import \d+ leads$/);
   await findText(page, /leads imported$/).waitFor();
 }
@@ -82,30 +82,30 @@ export const IMPORT_SCENES: Scene[] = [
   {
     name: 'import-columns',
     prepare: async (page) => {
-      await chooseFile(page, CLEAN_LIST);
+      await chooseFile(page, VALID_CSV);
       await findControl(page, 'Preview leads').waitFor();
     },
   },
   {
     name: 'import-column-choice',
     prepare: async (page) => {
-      await chooseFile(page, CLEAN_LIST);
+      await chooseFile(page, VALID_CSV);
       await pressControl(page, /^Column Organisation/);
     },
   },
-  { name: 'import-preview', prepare: (page) => openPreview(page, CLEAN_LIST) },
-  { name: 'import-preview-question', prepare: (page) => openPreview(page, UNTIDY_LIST) },
+  { name: 'import-preview', prepare: (page) => openPreview(page, VALID_CSV) },
+  { name: 'import-preview-question', prepare: (page) => openPreview(page, CSV_WITH_PROBLEMS) },
   {
     name: 'import-preview-duplicates',
     prepare: async (page) => {
-      await openPreview(page, UNTIDY_LIST);
+      await openPreview(page, CSV_WITH_PROBLEMS);
       await pressControl(page, /^Duplicates/);
     },
   },
   {
     name: 'import-preview-problems',
     prepare: async (page) => {
-      await openPreview(page, UNTIDY_LIST);
+      await openPreview(page, CSV_WITH_PROBLEMS);
       await pressControl(page, /^Problems/);
     },
   },

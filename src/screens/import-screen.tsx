@@ -25,13 +25,13 @@ export function ImportScreen(): ReactNode {
     else setContactIds(undefined);
   });
 
-  function restart(): void {
+  function restartImport(): void {
     actions.discardDraft();
     setContactIds(undefined);
   }
 
   if (draft?.preview && draft.isImported) {
-    return <SummaryStep draft={draft} preview={draft.preview} onUndone={restart} />;
+    return <SummaryStep draft={draft} preview={draft.preview} onUndone={restartImport} />;
   }
   if (draft?.preview) {
     return <PreviewStep draft={draft} preview={draft.preview} actions={actions} />;

@@ -5,6 +5,7 @@ export const TAB_BAR_HEIGHT = 64;
 
 const MIN_BOTTOM_MARGIN = 12;
 const MIN_SIDE_BY_SIDE_WIDTH = 300;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 /** The distance from the bottom edge of the screen to a bar or button pinned there. */
 export function useBottomMargin(): number {
@@ -20,4 +21,8 @@ export function useTabBarClearance(): number {
 export function useIsTextLarge(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+}
+
+export function useIsWindowNarrow(): boolean {
+  return useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
 }

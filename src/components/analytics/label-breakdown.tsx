@@ -17,13 +17,13 @@ import { useTheme } from '@/theme/theme';
 const ROW_COUNT_INCREMENT = 25;
 const INITIAL_ROW_COUNT = 7;
 
-interface LabelRowProps {
+interface LabelSummaryRowProps {
   name: string;
   summary: LabelSummary;
   onPress: () => void;
 }
 
-function LabelRow({ name, summary, onPress }: LabelRowProps): ReactNode {
+function LabelSummaryRow({ name, summary, onPress }: LabelSummaryRowProps): ReactNode {
   const { tw, colors } = useTheme();
   const formatMoney = useMoneyFormatter();
   const rateText = formatRate(summary.conversionRate);
@@ -73,7 +73,7 @@ export function LabelBreakdown({ labelKind, summaries, onSelect }: LabelBreakdow
       <SectionHeader title={`Conversion by ${labelKind}`} />
       <RowCard>
         {summaries.slice(0, rowCount).map((summary) => (
-          <LabelRow
+          <LabelSummaryRow
             key={summary.label?.id ?? ''}
             name={summary.label?.name ?? `No ${labelKind}`}
             summary={summary}

@@ -24,7 +24,7 @@ import { FollowUpChoice } from './follow-up-choice';
 
 const CHANNEL_OPTIONS = createOptions(CONTACT_CHANNELS, CHANNEL_NAMES);
 
-const WORDING: Record<LinkChannel | 'manual', { title: string; dismissLabel: string }> = {
+const SHEET_TEXTS: Record<LinkChannel | 'manual', { title: string; dismissLabel: string }> = {
   call: { title: 'How did the call go?', dismissLabel: 'I didn’t call' },
   sms: { title: 'Did you send the text?', dismissLabel: 'I didn’t send it' },
   email: { title: 'Did you send the email?', dismissLabel: 'I didn’t send it' },
@@ -47,12 +47,12 @@ export function ContactLogSheet({
   const { close } = useOverlay();
   const formatter = useDateFormatter();
   const now = useNow();
-  const { values, dueItem, plannedItem, update, save } = useContactLog(
+  const { values, dueItem, plannedItem, updateValues, saveContact } = useContactLog(
     lead,
     startedChannel ?? 'call',
     startedItem,
   );
-  const { title, dismissLabel } = WORDING[startedChannel ?? 'manual'];
+  const { title, dismissLabel } = SHEET_TEXTS[startedChannel ?? 'manual'];
   const noteError = getNoteLengthError(values.note);
   const statuses = LEAD_STATUSES.filter((status) => status !== 'new' || lead.status === 'new');
 
@@ -61,7 +61,7 @@ export function ContactLogSheet({
       <Button
         label="Save"
         isDisabled={Boolean(noteError)}
-        onPress={async () => (await save()) && close()}
+        onPress={async () => (await saveContact()) && close()}
       />
       <Button variant="quiet" label={dismissLabel} onPress={close} />
     </>
@@ -79,7 +79,7 @@ export function ContactLogSheet({
           label="Contact type"
           options={CHANNEL_OPTIONS}
           value={values.channel}
-          onChange={(channel) => update({ channel })}
+          onChange={(channel) => updateValues({ channel })}
         />
       )}
       <ChipRow>
@@ -88,7 +88,7 @@ export function ContactLogSheet({
             key={outcome}
             label={OUTCOME_NAMES[outcome]}
             isSelected={outcome === values.outcome}
-            onPress={() => update({ outcome })}
+            onPress={() => updateValues({ outcome })}
           />
         ))}
       </ChipRow>
@@ -97,7 +97,7 @@ export function ContactLogSheet({
         placeholder="What did you agree?"
         multiline
         value={values.note}
-        onChangeText={(note) => update({ note })}
+        onChangeText={(note) => updateValues({ note })}
         error={noteError}
       />
       <Field label="Status">
@@ -107,7 +107,7 @@ export function ContactLogSheet({
               key={status}
               label={STATUS_NAMES[status]}
               isSelected={status === values.status}
-              onPress={() => update({ status })}
+              onPress={() => updateValues({ status })}
             />
           ))}
         </ChipRow>
@@ -115,14 +115,14 @@ export function ContactLogSheet({
       <FollowUpChoice
         value={values.followUpTime}
         plannedItem={plannedItem}
-        onChange={(followUpTime) => update({ followUpTime })}
+        onChange={(followUpTime) => updateValues({ followUpTime })}
       />
       {dueItem && (
         <SwitchRow
           icon="checkmark-circle-outline"
           label={`${REMINDER_TYPE_NAMES[getItemType(dueItem)]} done · ${formatter.formatDayAndTime(dueItem.dueTime, now)}`}
           value={values.shouldCompleteItem}
-          onChange={(shouldCompleteItem) => update({ shouldCompleteItem })}
+          onChange={(shouldCompleteItem) => updateValues({ shouldCompleteItem })}
         />
       )}
     </Sheet>

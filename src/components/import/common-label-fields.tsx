@@ -5,8 +5,8 @@ import { FieldRow } from '@/components/ui/field';
 import type { CommonLabels } from '@/formats/import/common-labels';
 
 const FIELDS = [
-  { field: 'source', label: 'Source for all', collectionName: 'sources', example: 'Trade fair' },
-  { field: 'category', label: 'Category for all', collectionName: 'categories', example: 'Buyers' },
+  { field: 'source', label: 'Source for all', collectionName: 'sources' },
+  { field: 'category', label: 'Category for all', collectionName: 'categories' },
 ] as const;
 
 interface CommonLabelFieldsProps {
@@ -17,10 +17,10 @@ interface CommonLabelFieldsProps {
 export function CommonLabelFields({ labels, onChange }: CommonLabelFieldsProps): ReactNode {
   return (
     <FieldRow>
-      {FIELDS.map(({ field, ...description }) => (
+      {FIELDS.map(({ field, ...fieldProps }) => (
         <LabelField
           key={field}
-          {...description}
+          {...fieldProps}
           value={labels[field] ?? ''}
           onChange={(name) => onChange({ ...labels, [field]: name || undefined })}
         />

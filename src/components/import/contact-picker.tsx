@@ -29,8 +29,8 @@ export interface ContactSelectionProps {
 
 function describeContact(contact: DeviceContact): { title: string; subtitle: string } {
   const personName = compact([contact.firstName, contact.lastName]).join(' ');
-  const address = contact.phones[0] ?? contact.emails[0];
-  const [title = '', ...details] = compact([personName, contact.company, address]);
+  const phoneOrEmail = contact.phones[0] ?? contact.emails[0];
+  const [title = '', ...details] = compact([personName, contact.company, phoneOrEmail]);
   return { title, subtitle: details.join(' · ') };
 }
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useContactList } from '@/hooks/import/use-contact-list';
-import { useAlertActions } from '@/hooks/reminder/use-alert-actions';
+import { useSystemSettings } from '@/hooks/use-system-settings';
 import { useTheme } from '@/theme/theme';
 
 import { ContactPicker, type ContactSelectionProps } from './contact-picker';
@@ -14,8 +14,8 @@ import { ImportHeader } from './import-header';
 /** Shows the picker, or why the phone's contacts are unavailable. */
 export function ContactsStep(props: ContactSelectionProps): ReactNode {
   const { tw, colors } = useTheme();
-  const { openSystemSettings } = useAlertActions();
-  const [contactList, reload] = useContactList();
+  const { openSystemSettings } = useSystemSettings();
+  const [contactList, reloadContacts] = useContactList();
   if (contactList.status === 'ready' && contactList.contacts.length > 0) {
     return <ContactPicker contacts={contactList.contacts} {...props} />;
   }
@@ -40,7 +40,7 @@ export function ContactsStep(props: ContactSelectionProps): ReactNode {
           {status === 'blocked' ? (
             <Button label="Open system settings" onPress={openSystemSettings} />
           ) : (
-            <Button label="Allow access" onPress={reload} />
+            <Button label="Allow access" onPress={reloadContacts} />
           )}
         </EmptyState>
       )}
@@ -51,7 +51,7 @@ export function ContactsStep(props: ContactSelectionProps): ReactNode {
           title="Couldn’t read your contacts"
           message="Try again, or go back and import a file."
         >
-          <Button label="Try again" onPress={reload} />
+          <Button label="Try again" onPress={reloadContacts} />
         </EmptyState>
       )}
       {status === 'ready' && (
@@ -60,7 +60,7 @@ export function ContactsStep(props: ContactSelectionProps): ReactNode {
           title="No contacts found"
           message="This phone has no contacts that Leadline may read. Go back to import a file."
         >
-          <Button label="Look again" variant="tonal" onPress={reload} />
+          <Button label="Look again" variant="tonal" onPress={reloadContacts} />
         </EmptyState>
       )}
     </Screen>

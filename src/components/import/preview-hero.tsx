@@ -20,7 +20,7 @@ export function PreviewHero({ draft, preview, leadCount }: PreviewHeroProps): Re
   const { duplicates, problems } = groupPreviewRows(preview);
   const duplicateOutcome = draft.includesDuplicates ? 'included' : 'skipped';
   const rowNoun = draft.table.rowNoun.toLowerCase();
-  const remarks = compact([
+  const summaryParts = compact([
     duplicates.length > 0 && `${formatCount(duplicates.length, 'duplicate')} ${duplicateOutcome}`,
     problems.length > 0 && `${formatCount(problems.length, rowNoun)} to check`,
   ]);
@@ -35,7 +35,7 @@ export function PreviewHero({ draft, preview, leadCount }: PreviewHeroProps): Re
         </Text>
       </View>
       <Text variant="secondary" color="onHeroSecondary">
-        {remarks.join(' · ') || 'No duplicates or problems'}
+        {summaryParts.join(' · ') || 'No duplicates or problems'}
       </Text>
     </HeroCard>
   );

@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DetailLine } from '@/components/lead/detail-line';
 import { LeadAvatar } from '@/components/lead/lead-avatar';
 import { StatusPill } from '@/components/lead/status-pill';
 import { IconTile } from '@/components/ui/icon';
@@ -17,15 +18,6 @@ import { useDateFormatter, useMoneyFormatter } from '@/hooks/use-formatters';
 import { useIsTextLarge } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
-function DetailLine({ parts }: { parts: (string | false | undefined)[] }): ReactNode {
-  const text = compact(parts).join(' · ');
-  return text ? (
-    <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-      {text}
-    </Text>
-  ) : null;
-}
-
 function NewLeadItem({ lead }: { lead: ImportedLead }): ReactNode {
   const { tw } = useTheme();
   const now = useNow();
@@ -34,9 +26,9 @@ function NewLeadItem({ lead }: { lead: ImportedLead }): ReactNode {
   const isTextLarge = useIsTextLarge();
   const name = getDisplayName(lead);
   const { estimatedValue, nextFollowUpAt, notes } = lead;
-  const address = lead.phone ?? lead.email;
+  const phoneOrEmail = lead.phone ?? lead.email;
   return (
-    <View style={tw`flex-row gap-3 px-4 py-3`}>
+    <View accessible style={tw`flex-row gap-3 px-4 py-3`}>
       {!isTextLarge && <LeadAvatar name={name} />}
       <View style={tw`flex-1 justify-center`}>
         <View style={tw.style('items-start', isTextLarge ? 'gap-1 pb-1' : 'flex-row gap-2')}>
@@ -45,8 +37,12 @@ function NewLeadItem({ lead }: { lead: ImportedLead }): ReactNode {
           </Text>
           <StatusPill status={lead.status} />
         </View>
-        <DetailLine parts={[getSecondaryName(lead), address !== name && address]} />
         <DetailLine
+          numberOfLines={2}
+          parts={[getSecondaryName(lead), phoneOrEmail !== name && phoneOrEmail]}
+        />
+        <DetailLine
+          numberOfLines={2}
           parts={[
             estimatedValue !== undefined && formatMoney(estimatedValue),
             nextFollowUpAt && formatDay(Date.parse(nextFollowUpAt), now),

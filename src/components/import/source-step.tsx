@@ -22,7 +22,7 @@ import { ImportHeader } from './import-header';
 
 const READ_FAILED_MESSAGE =
   'The file couldn’t be opened. Check that it’s on this phone, then try again.';
-const FACTS = [
+const HINTS = [
   'You see a preview before anything is added.',
   'Duplicates are found and skipped.',
   'Extra columns are kept in a note.',
@@ -38,28 +38,28 @@ export function SourceStep({ onFileRead, onChooseContacts }: SourceStepProps): R
   const { tw } = useTheme();
   const pickImportFile = useImportFile();
   const { lastImport, undoLastImport } = useLastImport();
-  const [refusal, setRefusal] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   async function chooseFile(): Promise<void> {
-    setRefusal(undefined);
+    setErrorMessage(undefined);
     try {
       const file = await pickImportFile();
       if (file) onFileRead(file.name, file.tables);
     } catch (error) {
-      setRefusal(error instanceof ImportError ? error.message : READ_FAILED_MESSAGE);
+      setErrorMessage(error instanceof ImportError ? error.message : READ_FAILED_MESSAGE);
     }
   }
 
   return (
     <Screen header={<ImportHeader step="Choose" />}>
-      {refusal ? (
+      {errorMessage ? (
         <View role="alert">
-          <Announcement message={refusal} />
+          <Announcement message={errorMessage} />
           <Banner
             tone="error"
             icon="alert-circle"
             title="Can’t import this file"
-            message={refusal}
+            message={errorMessage}
           />
         </View>
       ) : (
@@ -104,11 +104,11 @@ export function SourceStep({ onFileRead, onChooseContacts }: SourceStepProps): R
       )}
       <SectionHeader title="Good to know" />
       <Card style={tw`gap-3`}>
-        {FACTS.map((fact) => (
-          <View key={fact} style={tw`flex-row gap-2.5`}>
+        {HINTS.map((hint) => (
+          <View key={hint} style={tw`flex-row gap-2.5`}>
             <Icon name="checkmark-circle" size={18} color="primary" />
             <Text variant="secondary" color="textSecondary" style={tw`flex-1`}>
-              {fact}
+              {hint}
             </Text>
           </View>
         ))}

@@ -41,14 +41,14 @@ export function SummaryStep({ draft, preview, onUndone }: SummaryStepProps): Rea
     },
   ] as const;
 
-  async function undo(): Promise<void> {
+  async function undoImport(): Promise<void> {
     if (await undoLastImport()) onUndone();
   }
 
   const footer = (
     <>
       <Button label="View leads" onPress={() => openLeads({})} />
-      <Button label="Undo import" variant="quiet" onPress={undo} />
+      <Button label="Undo import" variant="quiet" onPress={undoImport} />
     </>
   );
   return (

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CHANNEL_ICONS } from '@/components/contact/channel-icons';
+import { DetailLine } from '@/components/lead/detail-line';
 import { LeadAvatar } from '@/components/lead/lead-avatar';
 import { StatusPill } from '@/components/lead/status-pill';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import type { IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { CHANNEL_NAMES } from '@/domain/contact';
 import { getContactUrl, type LinkChannel } from '@/domain/contact-links';
@@ -17,21 +18,7 @@ import { useMoneyFormatter } from '@/hooks/use-formatters';
 import { useIsTextLarge } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
-const CONTACT_BUTTONS: { channel: LinkChannel; icon: IconName }[] = [
-  { channel: 'call', icon: 'call' },
-  { channel: 'sms', icon: 'chatbubble' },
-  { channel: 'email', icon: 'mail' },
-];
-
-function DetailLine({ parts }: { parts: (string | undefined)[] }): ReactNode {
-  const text = parts.filter(Boolean).join(' · ');
-  if (!text) return null;
-  return (
-    <Text selectable variant="secondary" color="textSecondary">
-      {text}
-    </Text>
-  );
-}
+const LINK_CHANNELS: LinkChannel[] = ['call', 'sms', 'email'];
 
 export function LeadSummaryCard({ lead }: { lead: Lead }): ReactNode {
   const { tw } = useTheme();
@@ -51,18 +38,18 @@ export function LeadSummaryCard({ lead }: { lead: Lead }): ReactNode {
             <Text selectable role="heading" variant="heading">
               {name}
             </Text>
-            <DetailLine parts={[getSecondaryName(lead), value]} />
+            <DetailLine selectable parts={[getSecondaryName(lead), value]} />
           </View>
           <StatusPill status={lead.status} />
         </View>
       </View>
       <View style={tw`flex-row flex-wrap gap-2`}>
-        {CONTACT_BUTTONS.map(({ channel, icon }) => (
+        {LINK_CHANNELS.map((channel) => (
           <Button
             key={channel}
             isCompact
             variant={channel === 'call' && lead.phone ? 'primary' : 'tonal'}
-            icon={icon}
+            icon={CHANNEL_ICONS[channel]}
             label={CHANNEL_NAMES[channel]}
             isDisabled={!getContactUrl(lead, channel)}
             onPress={() => startContact(lead, channel)}
@@ -72,9 +59,11 @@ export function LeadSummaryCard({ lead }: { lead: Lead }): ReactNode {
       </View>
       <View style={tw`gap-0.5`}>
         <DetailLine
+          selectable
           parts={lead.phone || lead.email ? [lead.phone, lead.email] : ['No phone or email yet']}
         />
         <DetailLine
+          selectable
           parts={[
             `${PRIORITY_NAMES[lead.priority]} priority`,
             getLabelName(sources, lead.sourceId),

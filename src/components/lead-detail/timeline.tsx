@@ -2,10 +2,11 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CHANNEL_ICONS } from '@/components/contact/channel-icons';
 import { IconTile, type IconName } from '@/components/ui/icon';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
-import type { Activity, ActivityKind, ContactChannel } from '@/domain/activity';
+import type { Activity, ActivityKind } from '@/domain/activity';
 import { listActivitiesNewestFirst } from '@/domain/lead-history';
 import { useDatabase, useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
@@ -15,7 +16,7 @@ import { useTheme } from '@/theme/theme';
 import { PagedList } from './paged-list';
 
 /** `name` is shown for a restored activity whose `detail` is empty. */
-const KINDS: Record<ActivityKind, { icon: IconName; name: string }> = {
+const ACTIVITY_KIND_DETAILS: Record<ActivityKind, { icon: IconName; name: string }> = {
   created: { icon: 'add', name: 'Lead created' },
   status_changed: { icon: 'swap-horizontal', name: 'Status changed' },
   note_added: { icon: 'document-text', name: 'Note added' },
@@ -25,19 +26,12 @@ const KINDS: Record<ActivityKind, { icon: IconName; name: string }> = {
   contact_logged: { icon: 'call', name: 'Contact logged' },
 };
 
-const CHANNEL_ICONS: Record<ContactChannel, IconName> = {
-  call: 'call',
-  sms: 'chatbubble',
-  email: 'mail',
-  meeting: 'people',
-};
-
 function ActivityRow({ activity }: { activity: Activity }): ReactNode {
   const { tw } = useTheme();
   const formatter = useDateFormatter();
   const now = useNow();
   const isTextLarge = useIsTextLarge();
-  const { icon, name } = KINDS[activity.kind];
+  const { icon, name } = ACTIVITY_KIND_DETAILS[activity.kind];
   const time = Date.parse(activity.at);
   return (
     <View accessible role="listitem" style={tw`flex-row items-center gap-3`}>

@@ -1,23 +1,19 @@
 import { Fragment, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { PRIORITY_OPTIONS, STATUS_OPTIONS } from '@/components/lead/lead-options';
 import { Field, FieldRow } from '@/components/ui/field';
-import { createOptions } from '@/components/ui/option';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SelectField } from '@/components/ui/select-field';
 import { Text } from '@/components/ui/text';
-import { LEAD_STATUSES, PRIORITIES, PRIORITY_NAMES, STATUS_NAMES } from '@/domain/lead';
 import type { LeadFormValues } from '@/domain/lead-form';
 import { cleanText, normalizeDigits } from '@/domain/text';
 import { useMoneyFormatter } from '@/hooks/use-formatters';
-import { useIsWindowNarrow } from '@/hooks/use-is-window-narrow';
+import { useIsWindowNarrow } from '@/theme/layout';
 
 import { FormTextField } from './form-text-field';
 import { LabelField } from './label-field';
-
-const PRIORITY_OPTIONS = createOptions(PRIORITIES, PRIORITY_NAMES);
-const STATUS_OPTIONS = createOptions(LEAD_STATUSES, STATUS_NAMES);
 
 /** Removes the number from a formatted amount, because Hermes lacks `formatToParts`. */
 function useCurrencySymbol(): string {
@@ -66,14 +62,12 @@ export function DealFields(): ReactNode {
           onChange={source.onChange}
           label="Source"
           collectionName="sources"
-          example="Referral"
         />
         <LabelField
           value={category.value}
           onChange={category.onChange}
           label="Category"
           collectionName="categories"
-          example="Buyers"
         />
       </Row>
     </>

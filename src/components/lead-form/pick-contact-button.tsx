@@ -3,11 +3,10 @@ import { useFormContext } from 'react-hook-form';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { showErrorToast } from '@/components/ui/toast';
-import { useDialogs } from '@/components/ui/use-dialogs';
 import type { LeadFormValues } from '@/domain/lead-form';
 import { cleanPhone, cleanText } from '@/domain/text';
-import { useAlertActions } from '@/hooks/reminder/use-alert-actions';
 import { useServices } from '@/hooks/use-services';
+import { useSystemSettings } from '@/hooks/use-system-settings';
 import type { DeviceContact } from '@/services/contacts';
 
 const FIELD_NAMES = ['firstName', 'lastName', 'company', 'phone', 'email'] as const;
@@ -27,8 +26,7 @@ function getContactValues(contact: DeviceContact): ContactValues {
 /** Fills the form from one of the phone's contacts. */
 export function PickContactButton(): ReactNode {
   const { contacts } = useServices();
-  const { openSystemSettings } = useAlertActions();
-  const { confirm } = useDialogs();
+  const { offerSystemSettings } = useSystemSettings();
   const { getValues, setValue, trigger } = useFormContext<LeadFormValues>();
   const previousValuesRef = useRef<ContactValues>(undefined);
 
@@ -43,18 +41,13 @@ export function PickContactButton(): ReactNode {
     void trigger(FIELD_NAMES);
   }
 
-  async function explainDeniedAccess(): Promise<void> {
-    const shouldOpenSettings = await confirm({
-      title: 'Contacts access is off',
-      message: 'Allow Leadline to read your contacts in the system settings, or type the details.',
-      confirmLabel: 'Open system settings',
-      dismissLabel: 'Not now',
-    });
-    if (shouldOpenSettings) await openSystemSettings();
-  }
-
   async function pickContact(): Promise<void> {
-    if ((await contacts.requestPermission()) !== 'granted') return explainDeniedAccess();
+    if ((await contacts.requestPermission()) !== 'granted') {
+      return offerSystemSettings(
+        'Contacts access is off',
+        'Allow Leadline to read your contacts in the system settings, or type the details.',
+      );
+    }
     const contact = await contacts.pickContact();
     if (contact) fillForm(getContactValues(contact));
   }

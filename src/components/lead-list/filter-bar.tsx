@@ -1,31 +1,21 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { ATTENTION_NAMES } from '@/components/lead/attention-names';
+import { PRIORITY_OPTIONS, STATUS_OPTIONS } from '@/components/lead/lead-options';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { createOptions, type Option } from '@/components/ui/option';
+import type { Option } from '@/components/ui/option';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { Label } from '@/domain/label';
 import { sortLabels } from '@/domain/label-sort';
-import { LEAD_STATUSES, PRIORITIES, PRIORITY_NAMES, STATUS_NAMES } from '@/domain/lead';
-import {
-  isFilterActive,
-  RECENT_CONTACT_DAY_COUNT,
-  type Attention,
-  type LeadFilter,
-} from '@/domain/lead-filter';
+import { isFilterActive, type LeadFilter } from '@/domain/lead-filter';
 import { useAppState, useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
 import { useTheme } from '@/theme/theme';
 
 import { FilterChip } from './filter-chip';
 
-const STATUS_OPTIONS = createOptions(LEAD_STATUSES, STATUS_NAMES);
-const PRIORITY_OPTIONS = createOptions(PRIORITIES, PRIORITY_NAMES).reverse();
-
-const ATTENTION_NAMES: Record<Attention, string> = {
-  'no-follow-up': 'No follow-up',
-  'no-recent-contact': `No contact for ${RECENT_CONTACT_DAY_COUNT} days`,
-};
+const DESCENDING_PRIORITY_OPTIONS = [...PRIORITY_OPTIONS].reverse();
 
 interface FilterBarProps {
   filter: LeadFilter;
@@ -94,7 +84,7 @@ export function FilterBar(props: FilterBarProps): ReactNode {
         />
         <FilterChip
           title="Priority"
-          options={PRIORITY_OPTIONS}
+          options={DESCENDING_PRIORITY_OPTIONS}
           values={filter.priorities}
           onChange={(priorities) => onChange({ priorities })}
         />

@@ -2,10 +2,10 @@ import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OptionList } from '@/components/lead/option-list';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import type { Option } from '@/components/ui/option';
+import { OptionList } from '@/components/ui/option-list';
 import { useOpenOverlay, useOverlay } from '@/components/ui/overlay';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';

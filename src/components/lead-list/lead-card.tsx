@@ -20,10 +20,9 @@ import {
 } from '@/domain/lead';
 import { useNow } from '@/hooks/use-app-state';
 import { useDateFormatter, useMoneyFormatter } from '@/hooks/use-formatters';
-import { useIsWindowNarrow } from '@/hooks/use-is-window-narrow';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 import type { ColorName } from '@/theme/colors';
-import { useIsTextLarge } from '@/theme/layout';
+import { useIsTextLarge, useIsWindowNarrow } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
 const PRIORITY_COLORS: Record<Priority, ColorName> = {

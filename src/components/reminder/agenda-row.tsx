@@ -34,7 +34,7 @@ const SWIPE_ACTIONS = [
 
 const DOUBLE_TAP_MS = 350;
 
-/** After Done, another occurrence or another row is under the finger, so all rows share this. */
+/** All rows share one filter: after Done, a second tap would hit the next occurrence or row. */
 function createDoubleTapFilter(): (action: () => unknown) => void {
   return throttle((action: () => unknown) => void action(), DOUBLE_TAP_MS, { trailing: false });
 }
@@ -76,7 +76,7 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
   const { tw } = useTheme();
   const navigation = useAppNavigation();
   const openOverlay = useOpenOverlay();
-  const { complete, remove } = useAgendaActions();
+  const { completeOccurrence, deleteAgendaItem } = useAgendaActions();
   const runUnlessDoubleTap = useSharedInstance(createDoubleTapFilter);
   const formatter = useDateFormatter();
   const now = useNow();
@@ -113,8 +113,8 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
         onPress={openItem}
         accessibilityActions={SWIPE_ACTIONS}
         onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          if (actionName === 'done') void complete(item);
-          if (actionName === 'delete') void remove(item);
+          if (actionName === 'done') void completeOccurrence(item);
+          if (actionName === 'delete') void deleteAgendaItem(item);
         }}
         style={tw`min-h-16 flex-1 justify-center gap-0.5 py-2.5`}
       >
@@ -154,7 +154,7 @@ export function AgendaRow({ item, isOnLeadScreen }: AgendaRowProps): ReactNode {
           size={24}
           color="textSecondary"
           label={`Mark ${title} done`}
-          onPress={() => runUnlessDoubleTap(() => complete(item))}
+          onPress={() => runUnlessDoubleTap(() => completeOccurrence(item))}
         />
       </View>
     </View>

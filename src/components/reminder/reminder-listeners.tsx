@@ -22,7 +22,7 @@ interface ReminderListenersProps {
 export function ReminderListeners({ navigation }: ReminderListenersProps): null {
   const store = useStore();
   const { notifications } = useServices();
-  const { complete, snooze } = useAgendaActions();
+  const { completeOccurrence, snoozeOccurrence } = useAgendaActions();
 
   function openLead(leadId: string): void {
     const topRoute = navigation.getCurrentRoute();
@@ -31,13 +31,13 @@ export function ReminderListeners({ navigation }: ReminderListenersProps): null 
     if (!isAlreadyOpen) navigation.dispatch(StackActions.push('LeadDetail', { leadId }));
   }
 
-  function snoozeOccurrence(occurrence: Occurrence): void {
+  function snoozeFromNotification(occurrence: Occurrence): void {
     const item = findOpenItem(store.state.getState().database, occurrence);
     if (!item) return;
     // Snoozing an early alert must not move the appointment that it announces.
     const now = Date.now();
     const time = now < item.dueTime ? item.dueTime : QUICK_DATES.inOneHour.getTime(now);
-    void snooze(occurrence, time);
+    void snoozeOccurrence(occurrence, time);
   }
 
   const handleResponse = useEffectEvent(({ action, occurrence }: NotificationResponse) => {
@@ -46,9 +46,9 @@ export function ReminderListeners({ navigation }: ReminderListenersProps): null 
     } else if (!findLead(store.state.getState().database, occurrence.leadId)) {
       showErrorToast('This lead has been deleted');
     } else if (action === 'done') {
-      void complete(occurrence);
+      void completeOccurrence(occurrence);
     } else if (action === 'snooze') {
-      snoozeOccurrence(occurrence);
+      snoozeFromNotification(occurrence);
     } else {
       openLead(occurrence.leadId);
     }

@@ -55,7 +55,7 @@ export function ReminderSheet({ lead, item }: ReminderSheetProps): ReactNode {
   const { system } = useServices();
   const database = useDatabase();
   const saveReminder = useSaveReminder();
-  const { remove } = useAgendaActions();
+  const { deleteAgendaItem } = useAgendaActions();
   const [id] = useState(() => item?.reminder?.id ?? system.createId());
   const [now, setNow] = useState(() => Date.now());
   const [initialDraft] = useState(() =>
@@ -135,7 +135,7 @@ export function ReminderSheet({ lead, item }: ReminderSheetProps): ReactNode {
           icon="trash-outline"
           isCompact
           label="Delete reminder"
-          onPress={async () => (await remove(item)) && close()}
+          onPress={async () => (await deleteAgendaItem(item)) && close()}
         />
       )}
     </Sheet>

@@ -18,7 +18,7 @@ export function SnoozeSheet({ item }: { item: AgendaItem }): ReactNode {
   const { tw } = useTheme();
   const { close } = useOverlay();
   const openOverlay = useOpenOverlay();
-  const { snooze, remove } = useAgendaActions();
+  const { snoozeOccurrence, deleteAgendaItem } = useAgendaActions();
   const subtitle = describeItem(item) + (isRepeating(item.reminder) ? ' · this time only' : '');
 
   function editItem(): void {
@@ -28,7 +28,7 @@ export function SnoozeSheet({ item }: { item: AgendaItem }): ReactNode {
 
   return (
     <Sheet title="Snooze" subtitle={subtitle}>
-      <SnoozeOptions onChoose={(time) => snooze(item, time)} />
+      <SnoozeOptions onChoose={(time) => snoozeOccurrence(item, time)} />
       <View style={tw`-mt-1 flex-row flex-wrap justify-evenly`}>
         <Button isCompact variant="text" icon="create-outline" label="Edit" onPress={editItem} />
         <Button
@@ -36,7 +36,7 @@ export function SnoozeSheet({ item }: { item: AgendaItem }): ReactNode {
           variant="dangerText"
           icon="trash-outline"
           label="Delete"
-          onPress={async () => (await remove(item)) && close()}
+          onPress={async () => (await deleteAgendaItem(item)) && close()}
         />
       </View>
     </Sheet>
@@ -44,10 +44,10 @@ export function SnoozeSheet({ item }: { item: AgendaItem }): ReactNode {
 }
 
 export function MoveAllSheet({ overdueCount }: { overdueCount: number }): ReactNode {
-  const { snoozeOverdue } = useAgendaActions();
+  const { snoozeAllOverdue } = useAgendaActions();
   return (
     <Sheet title="Move all overdue" subtitle={formatCount(overdueCount, 'reminder')}>
-      <SnoozeOptions onChoose={(time) => snoozeOverdue(overdueCount, time)} />
+      <SnoozeOptions onChoose={(time) => snoozeAllOverdue(overdueCount, time)} />
     </Sheet>
   );
 }

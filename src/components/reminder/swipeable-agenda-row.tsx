@@ -35,12 +35,12 @@ function SwipePanel({ action }: { action: keyof typeof PANELS }): ReactNode {
 
 /** A swipe to the right marks the item done; a swipe to the left deletes it. */
 export function SwipeableAgendaRow({ item }: { item: AgendaItem }): ReactNode {
-  const { complete, remove } = useAgendaActions();
+  const { completeOccurrence, deleteAgendaItem } = useAgendaActions();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   // The list reuses this row for another item, so the swipe must not outlast its action.
   function handleSwipe(direction: SwipeDirection): void {
-    const applyAction = direction === SwipeDirection.RIGHT ? complete : remove;
+    const applyAction = direction === SwipeDirection.RIGHT ? completeOccurrence : deleteAgendaItem;
     void applyAction(item).then(() => {
       swipeableRef.current?.reset();
       // `reset` leaves the tap-to-close gesture on, which would block the row's buttons.

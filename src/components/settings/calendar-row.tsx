@@ -4,31 +4,27 @@ import { useChoiceSheet } from '@/components/ui/choice-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { useDialogs } from '@/components/ui/use-dialogs';
 import { updateSettings } from '@/domain/operations/settings-operations';
-import { useAlertActions } from '@/hooks/reminder/use-alert-actions';
 import type { CalendarAccess } from '@/hooks/settings/use-calendar-access';
 import { useAppState } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
+import { useSystemSettings } from '@/hooks/use-system-settings';
 import { chooseCalendar } from '@/store/calendar-events';
 
 export function CalendarRow({ access }: { access: CalendarAccess }): ReactNode {
   const chosenId = useAppState((state) => state.database.settings.calendarId);
   const commit = useCommit();
   const openChoiceSheet = useChoiceSheet();
-  const { openSystemSettings } = useAlertActions();
-  const { confirm, inform } = useDialogs();
-
-  async function offerSystemSettings(): Promise<void> {
-    const shouldOpen = await confirm({
-      title: 'Calendar access is off',
-      message: 'Allow full calendar access for Leadline to put reminders in your calendar.',
-      confirmLabel: 'Open system settings',
-    });
-    if (shouldOpen) await openSystemSettings();
-  }
+  const { offerSystemSettings } = useSystemSettings();
+  const { inform } = useDialogs();
 
   async function openPicker(): Promise<void> {
     const { permission, calendars } = await access.requestAccess();
-    if (permission && permission !== 'granted') return offerSystemSettings();
+    if (permission && permission !== 'granted') {
+      return offerSystemSettings(
+        'Calendar access is off',
+        'Allow full calendar access for Leadline to put reminders in your calendar.',
+      );
+    }
     if (!calendars) return inform('Couldn’t read your calendars', 'Try again in a moment.');
     if (calendars.length === 0) {
       return inform(

@@ -5,11 +5,12 @@ import { ListRow } from '@/components/ui/list-row';
 import { useAlertActions } from '@/hooks/reminder/use-alert-actions';
 import type { CalendarAccess } from '@/hooks/settings/use-calendar-access';
 import { useAppState } from '@/hooks/use-app-state';
+import { useSystemSettings } from '@/hooks/use-system-settings';
 import type { PermissionStatus } from '@/services/permission';
 
 import { SettingsSection } from './settings-section';
 
-const STATUS_NAMES: Record<PermissionStatus, string> = {
+const PERMISSION_STATUS_NAMES: Record<PermissionStatus, string> = {
   granted: 'On',
   undetermined: 'Not asked',
   denied: 'Off',
@@ -22,7 +23,8 @@ export function PermissionsSection({
   calendarAccess: CalendarAccess;
 }): ReactNode {
   const { permission, exactAlarms } = useAppState((state) => state.alertStatus);
-  const { enableNotifications, enableExactAlarms, openSystemSettings } = useAlertActions();
+  const { enableNotifications, enableExactAlarms } = useAlertActions();
+  const { openSystemSettings } = useSystemSettings();
   const areAlertsOff = permission === 'denied' || permission === 'blocked';
   const calendarPermission = calendarAccess.permission;
   const canPromptForCalendar =
@@ -35,7 +37,7 @@ export function PermissionsSection({
         tone={areAlertsOff ? 'warning' : 'primary'}
         title="Notifications"
         subtitle={areAlertsOff ? 'Your reminders won’t ring' : undefined}
-        value={STATUS_NAMES[permission]}
+        value={PERMISSION_STATUS_NAMES[permission]}
         onPress={permission === 'granted' ? openSystemSettings : enableNotifications}
       />
       {exactAlarms !== 'not-required' && (
@@ -44,14 +46,14 @@ export function PermissionsSection({
           tone={exactAlarms === 'denied' ? 'warning' : 'primary'}
           title="Exact alarms"
           subtitle={exactAlarms === 'denied' ? 'Alerts may be up to an hour late' : undefined}
-          value={STATUS_NAMES[exactAlarms]}
+          value={PERMISSION_STATUS_NAMES[exactAlarms]}
           onPress={exactAlarms === 'granted' ? openSystemSettings : enableExactAlarms}
         />
       )}
       <ListRow
         icon="calendar-clear-outline"
         title="Calendar access"
-        value={calendarPermission && STATUS_NAMES[calendarPermission]}
+        value={calendarPermission && PERMISSION_STATUS_NAMES[calendarPermission]}
         onPress={canPromptForCalendar ? calendarAccess.requestAccess : openSystemSettings}
       />
       <ListRow

@@ -46,7 +46,7 @@ export function StackHeader({ title, backKind = 'back', children }: StackHeaderP
   const { tw } = useTheme();
   const navigation = useNavigation();
   const [firstWord, ...otherWords] = title.split(' ');
-  // Equal side widths center the title. The leading side gives way first on a narrow screen.
+  // Equal side widths center the title. The leading side shrinks first on a narrow screen.
   const sideWidth = Math.max(1, Children.toArray(children).length) * BUTTON_WIDTH_WITH_GAP;
   return (
     <View style={tw`flex-row items-center px-4 pb-3 pt-2`}>

@@ -35,9 +35,9 @@ interface ContactLog {
   dueItem?: AgendaItem;
   /** The lead's next item that is still to come after this contact. */
   plannedItem?: AgendaItem;
-  update: (values: Partial<ContactValues>) => void;
+  updateValues: (values: Partial<ContactValues>) => void;
   /** Resolves to whether the contact was saved. */
-  save: () => Promise<boolean>;
+  saveContact: () => Promise<boolean>;
 }
 
 /** Each value follows its suggestion until the user chooses it. */
@@ -75,7 +75,7 @@ export function useContactLog(
   const suggestedTime = suggestFollowUpTime({ status, outcome, hasPlannedItem }, now) ?? null;
   const followUpTime = choices.followUpTime === undefined ? suggestedTime : choices.followUpTime;
 
-  async function save(): Promise<boolean> {
+  async function saveContact(): Promise<boolean> {
     const statusChange = {
       fromStatus: currentStatus,
       toStatus: status,
@@ -103,7 +103,7 @@ export function useContactLog(
     values: { channel, outcome, note, status, followUpTime, shouldCompleteItem },
     dueItem,
     plannedItem,
-    update: (values) => setChoices((current) => ({ ...current, ...values })),
-    save,
+    updateValues: (values) => setChoices((current) => ({ ...current, ...values })),
+    saveContact,
   };
 }

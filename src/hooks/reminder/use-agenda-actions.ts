@@ -16,10 +16,10 @@ import { useServices } from '@/hooks/use-services';
 
 /** Each action offers Undo, and resolves to whether it was saved. */
 interface AgendaActions {
-  complete: (occurrence: Occurrence) => Promise<boolean>;
-  remove: (occurrence: Occurrence) => Promise<boolean>;
-  snooze: (occurrence: Occurrence, time: number) => Promise<boolean>;
-  snoozeOverdue: (overdueCount: number, time: number) => Promise<boolean>;
+  completeOccurrence: (occurrence: Occurrence) => Promise<boolean>;
+  deleteAgendaItem: (occurrence: Occurrence) => Promise<boolean>;
+  snoozeOccurrence: (occurrence: Occurrence, time: number) => Promise<boolean>;
+  snoozeAllOverdue: (overdueCount: number, time: number) => Promise<boolean>;
 }
 
 export function useAgendaActions(): AgendaActions {
@@ -41,15 +41,16 @@ export function useAgendaActions(): AgendaActions {
   }
 
   return {
-    complete: async (occurrence) => {
+    completeOccurrence: async (occurrence) => {
       const isSaved = await commitForLead(occurrence, completeItem(occurrence), 'Marked done');
       if (isSaved) haptics.playConfirmation();
       return isSaved;
     },
-    remove: (occurrence) => commitForLead(occurrence, deleteItem(occurrence), 'Reminder deleted'),
-    snooze: (occurrence, time) =>
+    deleteAgendaItem: (occurrence) =>
+      commitForLead(occurrence, deleteItem(occurrence), 'Reminder deleted'),
+    snoozeOccurrence: (occurrence, time) =>
       commitForLead(occurrence, snoozeItem(occurrence, time), `Snoozed · ${formatTime(time)}`),
-    snoozeOverdue: (overdueCount, time) => {
+    snoozeAllOverdue: (overdueCount, time) => {
       const undoMessage = `${formatCount(overdueCount, 'reminder')} moved · ${formatTime(time)}`;
       return commit(snoozeOverdueItems(time), { undoMessage }).then(Boolean);
     },

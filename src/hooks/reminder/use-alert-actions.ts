@@ -1,30 +1,23 @@
-import { showErrorToast } from '@/components/ui/toast';
 import { useAppState, useStore } from '@/hooks/use-app-state';
 import { useServices } from '@/hooks/use-services';
+import { showSystemSettingsError, useSystemSettings } from '@/hooks/use-system-settings';
 
 interface AlertActions {
   /** Shows the system prompt, or the system settings once the prompt is no longer allowed. */
   enableNotifications: () => Promise<void>;
   enableExactAlarms: () => Promise<void>;
-  openSystemSettings: () => Promise<void>;
-}
-
-function showSettingsError(): void {
-  showErrorToast('Couldn’t open the system settings');
 }
 
 export function useAlertActions(): AlertActions {
   const store = useStore();
-  const { notifications, links } = useServices();
+  const { notifications } = useServices();
   const isBlocked = useAppState((state) => state.alertStatus.permission === 'blocked');
-  const openSystemSettings = (): Promise<void> =>
-    links.openSystemSettings().catch(showSettingsError);
+  const { openSystemSettings } = useSystemSettings();
   return {
-    openSystemSettings,
     enableNotifications: () =>
       isBlocked ? openSystemSettings() : store.notifications.requestPermission(),
     enableExactAlarms: async () => {
-      await notifications.requestExactAlarms().catch(showSettingsError);
+      await notifications.requestExactAlarms().catch(showSystemSettingsError);
       await store.notifications.syncNotifications();
     },
   };

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { RowCard } from '@/components/ui/card';
-import { CheckRow } from '@/components/ui/list-row';
-import type { Option } from '@/components/ui/option';
-import { Text } from '@/components/ui/text';
 import { formatInteger } from '@/domain/count-format';
 import { cleanText, foldText } from '@/domain/text';
+
+import { RowCard } from './card';
+import { CheckRow } from './list-row';
+import type { Option } from './option';
+import { Text } from './text';
 
 /** The rows are not virtualized, and an import can create thousands of labels. */
 const MAX_ROW_COUNT = 50;
