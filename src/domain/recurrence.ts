@@ -1,11 +1,14 @@
-import type { Reminder } from './reminder';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+import type { Reminder, ReminderTiming } from './reminder';
+
 const INTERVAL_DAY_COUNTS = { daily: 1, weekly: 7 } as const;
 
-export type RepeatingReminder = Reminder & { repeat: keyof typeof INTERVAL_DAY_COUNTS };
+type Repeating<T> = T & { repeat: keyof typeof INTERVAL_DAY_COUNTS };
 
-export function isRepeating(reminder: Reminder | undefined): reminder is RepeatingReminder {
+export function isRepeating<T extends ReminderTiming>(
+  reminder: T | undefined,
+): reminder is Repeating<T> {
   return reminder !== undefined && reminder.repeat !== 'none';
 }
 
@@ -14,23 +17,22 @@ function getMinuteOfDay(date: Date): number {
 }
 
 /** Returns the first occurrence after both `dueAt` and `time`, at the series' local clock time. */
-export function getOccurrenceAfter(reminder: RepeatingReminder, time: number): number {
+export function getOccurrenceAfter(reminder: Repeating<ReminderTiming>, time: number): number {
   const start = new Date(reminder.dueAt);
   const minuteOfDay = reminder.seriesMinuteOfDay ?? getMinuteOfDay(start);
   const intervalDayCount = INTERVAL_DAY_COUNTS[reminder.repeat];
-  const getOccurrence = (index: number): number => {
-    const day = start.getDate() + index * intervalDayCount;
-    return new Date(start.getFullYear(), start.getMonth(), day, 0, minuteOfDay).getTime();
-  };
+  // `setHours` counts in local clock time, and carries whole days over into the date.
+  const getOccurrence = (index: number): number =>
+    new Date(start).setHours(index * intervalDayCount * 24, minuteOfDay, 0, 0);
 
-  const elapsedIntervalCount = Math.floor((time - start.getTime()) / (intervalDayCount * DAY_MS));
-  let index = Math.max(1, elapsedIntervalCount);
+  const elapsedDayCount = (time - start.getTime()) / millisecondsInDay;
+  let index = Math.max(1, Math.floor(elapsedDayCount / intervalDayCount));
   while (getOccurrence(index) <= time) index++;
   return getOccurrence(index);
 }
 
 /** Moves `reminder` to its first occurrence after both its `dueAt` and `time`. */
-export function advanceReminder(reminder: RepeatingReminder, time: number): Reminder {
+export function advanceReminder(reminder: Repeating<Reminder>, time: number): Reminder {
   const minuteOfDay = reminder.seriesMinuteOfDay ?? getMinuteOfDay(new Date(reminder.dueAt));
   const occurrence = new Date(getOccurrenceAfter(reminder, time));
   return {

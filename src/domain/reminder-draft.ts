@@ -1,9 +1,11 @@
 import { getLeadAgenda, type AgendaItem } from './agenda';
 import type { Database } from './database';
+import { findMissedRepeatTime, isAlertTimeMissed } from './missed-alert';
 import { getPastTimeWarning } from './past-time';
 import { QUICK_DATES } from './quick-dates';
 import { isRepeating } from './recurrence';
-import { isAlertTimeMissed, type Repeat, type ReminderType } from './reminder';
+import type { Reminder, Repeat, ReminderType } from './reminder';
+import { toTimestamp } from './timestamp';
 
 /** The values of the reminder form. */
 export interface ReminderDraft {
@@ -43,11 +45,17 @@ export function createItemDraft({ reminder, dueTime }: AgendaItem): ReminderDraf
   };
 }
 
+/** `previous` is the stored reminder that the draft edits. */
 export function getDraftWarning(
-  { dueTime, offsetMin }: ReminderDraft,
+  { dueTime, offsetMin, repeat }: ReminderDraft,
   now: number,
+  previous?: Reminder,
 ): string | undefined {
-  return isAlertTimeMissed({ dueAt: new Date(dueTime).toISOString(), offsetMin }, now)
-    ? 'Too soon for an early alert. It will ring at this time.'
-    : getPastTimeWarning(dueTime, now);
+  const timing = { dueAt: toTimestamp(dueTime), offsetMin, repeat };
+  if (isAlertTimeMissed(timing, now))
+    return 'Too soon for an early alert. It will ring at this time.';
+  if (findMissedRepeatTime(timing, previous, now) !== undefined) {
+    return 'Too soon for an early alert. It will move to its next repeat and ring then.';
+  }
+  return getPastTimeWarning(dueTime, now);
 }

@@ -38,22 +38,19 @@ export interface Reminder {
   calendarEventId?: string;
 }
 
+/** The fields that determine when a reminder is due and when it alerts. */
+export type ReminderTiming = Pick<
+  Reminder,
+  'dueAt' | 'offsetMin' | 'repeat' | 'snoozedUntil' | 'seriesMinuteOfDay'
+>;
+
 /** Returns the timestamp of the current occurrence. */
-export function getCurrentDueAt(reminder: Reminder): string {
+export function getCurrentDueAt(reminder: ReminderTiming): string {
   return reminder.snoozedUntil ?? reminder.dueAt;
 }
 
-export function getOffsetMs({ offsetMin }: Pick<Reminder, 'offsetMin'>): number {
+export function getOffsetMs({ offsetMin }: ReminderTiming): number {
   return offsetMin * 60_000;
-}
-
-/** Reports whether the reminder is still to come although its alert time has passed. */
-export function isAlertTimeMissed(
-  reminder: Pick<Reminder, 'dueAt' | 'offsetMin'>,
-  now: number,
-): boolean {
-  const dueTime = Date.parse(reminder.dueAt);
-  return dueTime > now && dueTime - getOffsetMs(reminder) <= now;
 }
 
 export function formatOffset(offsetMin: number): string {

@@ -157,6 +157,66 @@ describe('repeats', () => {
       '2027-01-17T08:45:00.000Z',
     ]);
   });
+
+  test('completing a snooze alerts for a suppressed occurrence that is about to be due', async () => {
+    const app = await startWithReminder({
+      dueAt: '2027-01-13T10:10:00.000Z',
+      snoozedUntil: '2027-01-21T09:00:00.000Z',
+      repeat: 'daily',
+      offsetMin: 15,
+    });
+
+    await app.commit(completeItem(app.getAgenda()[0]));
+
+    expect(app.getFireTimes()[0]).toBe('2027-01-14T10:10:00.000Z');
+  });
+});
+
+describe('an overdue series whose next early alert time has passed', () => {
+  const series = { dueAt: '2027-01-08T09:00:00.000Z', repeat: 'weekly', offsetMin: 1440 };
+  const EXPECTED_FIRE_TIMES = ['2027-01-15T09:00:00.000Z', '2027-01-21T09:00:00.000Z'];
+
+  test('alerts at the next due time after its offset is raised', async () => {
+    const app = await startWithReminder({ ...series, id: 'reminder-1', offsetMin: 15 });
+
+    await app.commit(createSaveOperation(series));
+
+    expect(app.getFireTimes().slice(0, 2)).toEqual(EXPECTED_FIRE_TIMES);
+  });
+
+  test('alerts at the next due time after it is created', async () => {
+    const app = await startStore({ data: { leads: [lead] } });
+
+    await app.commit(createSaveOperation(series));
+
+    expect(app.getFireTimes().slice(0, 2)).toEqual(EXPECTED_FIRE_TIMES);
+  });
+
+  test('keeps that alert when it is saved again', async () => {
+    const app = await startStore({ data: { leads: [lead] } });
+    await app.commit(createSaveOperation(series));
+
+    await app.commit(createSaveOperation({ ...series, message: 'Quote' }));
+
+    expect(app.getFireTimes().slice(0, 2)).toEqual(EXPECTED_FIRE_TIMES);
+  });
+
+  test('does not alert twice when it is saved after the early alert', async () => {
+    const app = await startWithReminder({ ...series, id: 'reminder-1' });
+
+    await app.commit(createSaveOperation({ ...series, message: 'Quote' }));
+
+    expect(app.getFireTimes()[0]).toBe('2027-01-21T09:00:00.000Z');
+  });
+
+  test('stays one item with the follow-up that it is created from', async () => {
+    const app = await startStore({ data: { leads: [{ ...lead, nextFollowUpAt: series.dueAt }] } });
+    const fields = { ...series, type: 'followup' };
+
+    await app.commit(saveReminder({ id: 'new', leadId: lead.id, fields, isFollowUp: true }));
+
+    expect(app.getAgenda()).toMatchObject([{ id: 'new' }]);
+  });
 });
 
 describe('the pending limit', () => {

@@ -8,21 +8,29 @@ import {
   type Occurrence,
 } from '@/domain/agenda';
 import { withRecords, type Database } from '@/domain/database';
+import { withReachableAlert } from '@/domain/missed-alert';
 import { withNotificationId } from '@/domain/notification-schedule';
 import { advanceReminder, getOccurrenceAfter, isRepeating } from '@/domain/recurrence';
 import { REMINDER_TYPE_NAMES, type Reminder } from '@/domain/reminder';
+import { MAX_TIME, toTimestamp } from '@/domain/timestamp';
 
 import { logActivity } from './activity-operations';
 import type { Operation } from './operation';
 import { sharesFollowUp, withFollowUp, withoutReminder, withReminder } from './reminder-operations';
 
+function markDone(reminder: Reminder): Reminder {
+  return { ...reminder, done: true, snoozedUntil: undefined, calendarEventId: undefined };
+}
+
 /** `dueTime` is that of the completed occurrence, which may be snoozed or a later one. */
 function completeReminder(reminder: Reminder, dueTime: number, now: number): Reminder {
-  if (!isRepeating(reminder)) {
-    return { ...reminder, done: true, snoozedUntil: undefined, calendarEventId: undefined };
-  }
+  if (!isRepeating(reminder)) return markDone(reminder);
   const isSeriesTime = getOccurrenceAfter(reminder, dueTime - 1) === dueTime;
-  return advanceReminder(reminder, isSeriesTime ? Math.max(now, dueTime) : now);
+  const advanced = advanceReminder(reminder, isSeriesTime ? Math.max(now, dueTime) : now);
+  const nextDueTime = Date.parse(advanced.dueAt);
+  if (nextDueTime > MAX_TIME) return markDone(reminder);
+  // A snooze has suppressed the early alert of each occurrence before it.
+  return nextDueTime < dueTime ? withReachableAlert(advanced, now) : advanced;
 }
 
 /** Does nothing if `occurrence` was already completed, moved or deleted. */
@@ -56,7 +64,7 @@ export function deleteItem({ id, leadId }: Occurrence): Operation {
 }
 
 function withSnoozedItems(database: Database, items: AgendaItem[], time: number): Database {
-  const snoozedUntil = new Date(time).toISOString();
+  const snoozedUntil = toTimestamp(time);
   return withRecords(database, {
     leads: items
       .filter(({ lead, reminder }) => !reminder || sharesFollowUp(reminder, lead))

@@ -1,14 +1,11 @@
 import { findRecord, listRecords } from '@/domain/collection';
 import { findLead, withoutRecords, withRecords, type Database } from '@/domain/database';
 import type { Lead } from '@/domain/lead';
+import { findMissedRepeatTime, withReachableAlert } from '@/domain/missed-alert';
 import { withNotificationId } from '@/domain/notification-schedule';
 import { isRepeating } from '@/domain/recurrence';
-import {
-  getCurrentDueAt,
-  isAlertTimeMissed,
-  REMINDER_TYPE_NAMES,
-  type Reminder,
-} from '@/domain/reminder';
+import { getCurrentDueAt, REMINDER_TYPE_NAMES, type Reminder } from '@/domain/reminder';
+import { toTimestamp } from '@/domain/timestamp';
 
 import { logActivity } from './activity-operations';
 import type { Operation } from './operation';
@@ -53,12 +50,6 @@ export function withoutReminder(database: Database, reminder: Reminder): Databas
   return lead && sharesFollowUp(reminder, lead) ? withFollowUp(updated, lead) : updated;
 }
 
-/** If the early alert of `reminder` can no longer fire, makes it alert at its due time. */
-export function withReachableAlert(reminder: Reminder, now: number): Reminder {
-  if (reminder.done || reminder.snoozedUntil || !isAlertTimeMissed(reminder, now)) return reminder;
-  return { ...reminder, snoozedUntil: reminder.dueAt };
-}
-
 /** Applies `fields` and clears any snooze. */
 export function editReminder(
   reminder: Reminder,
@@ -82,6 +73,16 @@ export function recoverMissedAlerts(): Operation {
   };
 }
 
+/** Snoozes an overdue series until its next occurrence, if that one would get no alert. */
+function withReachableRepeatAlert(
+  edited: Reminder,
+  previous: Reminder | undefined,
+  now: number,
+): Reminder {
+  const dueTime = findMissedRepeatTime(edited, previous, now);
+  return dueTime === undefined ? edited : { ...edited, snoozedUntil: toTimestamp(dueTime) };
+}
+
 /** Creates the reminder `id`, or edits it if it exists. */
 export function saveReminder(input: ReminderInput): Operation {
   const { id, leadId, fields } = input;
@@ -91,8 +92,12 @@ export function saveReminder(input: ReminderInput): Operation {
     const previous = findRecord(database.reminders, input);
     const calendarEventId = input.isInCalendar ? previous?.calendarEventId : undefined;
     const base = { ...fields, ...previous, id, leadId, done: false, calendarEventId };
-    const moved = input.isFollowUp ? withFollowUp(database, lead, fields.dueAt) : database;
-    const updated = withReminder(moved, editReminder(base, fields, context.now));
+    const edited = editReminder(base, fields, context.now);
+    const reminder = withReachableRepeatAlert(edited, previous, context.now);
+    const moved = input.isFollowUp
+      ? withFollowUp(database, lead, getCurrentDueAt(reminder))
+      : database;
+    const updated = withReminder(moved, reminder);
     const detail = `${REMINDER_TYPE_NAMES[fields.type]} reminder ${previous ? 'changed' : 'set'}`;
     return logActivity({ leadId, kind: 'reminder_set', detail })(updated, context);
   };

@@ -97,6 +97,20 @@ describe('completing a repeating reminder', () => {
     expect(listDueTimes(completeFirstItem(database))).toEqual(['2027-01-15T09:00:00.000Z']);
   });
 
+  test('dated in year 1 moves it to its next future occurrence', () => {
+    const database = buildSeries({ dueAt: new Date('0001-01-01T09:00').toISOString() });
+
+    expect(listDueTimes(completeFirstItem(database))).toEqual(['2027-01-15T09:00:00.000Z']);
+  });
+
+  test('on the last day of year 9999 ends the series', () => {
+    const dueAt = '9999-12-31T09:00:00.000Z';
+
+    const { reminders } = getDataSet(completeFirstItem(buildSeries({ dueAt })));
+
+    expect(reminders).toMatchObject([{ dueAt, done: true }]);
+  });
+
   test('after a snooze returns to the time of the series', () => {
     const database = buildSeries({
       dueAt: '2027-01-14T09:00:00.000Z',
@@ -155,6 +169,16 @@ test.each([
   );
 
   expect(getDataSet(edited).reminders).toMatchObject([{ dueAt: series.dueAt }]);
+});
+
+test.each([
+  ['+010000-01-01T04:30:00.000Z', '9999-12-31T23:59:59.999Z'],
+  ['-000001-12-31T23:00:00.000Z', '0000-01-01T00:00:00.000Z'],
+])('a snooze until %s is limited to a four-digit year', (snoozeAt, expectedDueAt) => {
+  const database = buildDatabase({ leads: [lead], reminders: [reminder] });
+  const operation = snoozeItem(getAgenda(database)[0], Date.parse(snoozeAt));
+
+  expect(listDueTimes(applyOperation(database, operation))).toEqual([expectedDueAt]);
 });
 
 test('an item can be deleted after it has moved', () => {

@@ -20,6 +20,7 @@ import {
   getDueTime,
   listModelItems,
   listOccurrencesAfter,
+  listOpenReminders,
 } from './model';
 
 // Each action changes `model` in place and returns the operation that should have that effect, or
@@ -56,6 +57,13 @@ function setDueTime(reminder, dueTime) {
   Object.assign(reminder, { dueTime, snoozeTime: isAlertMissed ? dueTime : undefined });
 }
 
+/** Returns the next occurrence of an overdue series, if its early alert time has passed. */
+function findRepeatPastAlertTime(reminder) {
+  if (reminder.repeat === 'none' || getDueTime(reminder) > Date.now()) return undefined;
+  const [dueTime] = listOccurrencesAfter(reminder, Date.now(), 1);
+  return dueTime - reminder.offsetMin * 60_000 <= Date.now() ? dueTime : undefined;
+}
+
 /** An occurrence that a snooze landed on is completed too. */
 function getTimeAfterCompletion(reminder, dueTime) {
   const occurrences = listOccurrencesAfter(reminder, Date.now(), 30);
@@ -68,14 +76,21 @@ function completeModelItem(model, { leadId, reminder, dueTime }) {
   if (!reminder) return void (lead.followUpTime = undefined);
   changeReminder(model, reminder, () => {
     reminder.snoozeTime = undefined;
-    if (reminder.repeat === 'none') reminder.done = true;
-    else reminder.dueTime = getTimeAfterCompletion(reminder, dueTime);
+    if (reminder.repeat === 'none') return void (reminder.done = true);
+    reminder.dueTime = getTimeAfterCompletion(reminder, dueTime);
+    const wasSuppressedBySnooze = reminder.dueTime < dueTime;
+    if (wasSuppressedBySnooze) setDueTime(reminder, reminder.dueTime);
   });
 }
 
 function snoozeModelItem(model, { leadId, reminder }, time) {
   if (reminder) changeReminder(model, reminder, () => (reminder.snoozeTime = time));
   else findModelLead(model, leadId).followUpTime = time;
+}
+
+function createSaveOperation({ id, leadId, dueTime, offsetMin, repeat }) {
+  const fields = { type: 'call', dueAt: formatTime(dueTime), offsetMin, repeat };
+  return saveReminder({ id, leadId, fields, isInCalendar: true });
 }
 
 function addLead({ model, random }) {
@@ -141,20 +156,32 @@ const LEAD_ACTIONS = {
 
   addReminder({ model, random }, lead) {
     const dueTime = (random.drawBoolean(0.5) && lead.followUpTime) || drawTime(random);
-    const fields = {
+    const reminder = {
+      id: random.createId(),
+      leadId: lead.id,
       offsetMin: random.drawItem(OFFSET_CHOICES_MIN),
       repeat: random.drawItem(['none', ...REPEATS]),
+      done: false,
     };
-    const key = { id: random.createId(), leadId: lead.id };
-    const reminder = { ...key, ...fields, done: false };
     setDueTime(reminder, dueTime);
+    reminder.snoozeTime ??= findRepeatPastAlertTime(reminder);
     model.reminders.push(reminder);
     lead.activityCount++;
-    return saveReminder({
-      ...key,
-      fields: { ...fields, type: 'call', dueAt: formatTime(dueTime) },
-      isInCalendar: true,
+    return createSaveOperation(reminder);
+  },
+
+  changeOffset({ model, random }, lead) {
+    const reminder = drawOptionalItem(random, listOpenReminders(model, lead.id));
+    if (!reminder) return undefined;
+    const alertedTime = findRepeatPastAlertTime(reminder);
+    changeReminder(model, reminder, () => {
+      reminder.offsetMin = random.drawItem(OFFSET_CHOICES_MIN);
+      setDueTime(reminder, reminder.dueTime);
+      const missedTime = findRepeatPastAlertTime(reminder);
+      if (missedTime !== alertedTime) reminder.snoozeTime ??= missedTime;
     });
+    lead.activityCount++;
+    return createSaveOperation(reminder);
   },
 
   deleteLead({ model, random }, lead) {
