@@ -34,16 +34,41 @@ export function renameLabel(
   };
 }
 
-/** Leaves the leads that use the label with none. */
-export function deleteLabel(collectionName: LabelCollectionName, labelId: string): Operation {
+function removeLabel(
+  collectionName: LabelCollectionName,
+  labelId: string,
+  replacementId: string | undefined,
+): Operation {
   return (database) => {
     const field = LABEL_FIELDS[collectionName];
     const leads = listRecords(database.leads)
       .filter((lead) => lead[field] === labelId)
-      .map((lead) => ({ ...lead, [field]: undefined }));
+      .map((lead) => ({ ...lead, [field]: replacementId }));
     return {
       ...withRecords(database, { leads }),
       [collectionName]: database[collectionName].filter((label) => label.id !== labelId),
     };
+  };
+}
+
+/** Leaves the leads that use the label with none. */
+export function deleteLabel(collectionName: LabelCollectionName, labelId: string): Operation {
+  return removeLabel(collectionName, labelId, undefined);
+}
+
+/** Moves the leads of `labelId` to `targetLabelId`, which must be another existing label. */
+export function mergeLabel(
+  collectionName: LabelCollectionName,
+  labelId: string,
+  targetLabelId: string,
+): Operation {
+  return (database, context) => {
+    if (
+      targetLabelId === labelId ||
+      !database[collectionName].some(({ id }) => id === targetLabelId)
+    ) {
+      throw new Error(`targetLabelId ${targetLabelId} is not another label of ${collectionName}`);
+    }
+    return removeLabel(collectionName, labelId, targetLabelId)(database, context);
   };
 }
