@@ -53,4 +53,6 @@ function createPlatformProject(platform) {
 module.exports = {
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
   testTimeout: 60_000,
+  // A worker's heap grows to over 1 GB, and freeing it at exit can exceed the default of 500 ms.
+  workerGracefulExitTimeout: 10_000,
 };
