@@ -10,7 +10,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromiumPath(): string {
   const directories = (ENVIRONMENT.PATH ?? '').split(path.delimiter);
   const executablePath =
-    ENVIRONMENT.CHROMIUM_PATH ??
+    ENVIRONMENT.CHROMIUM_PATH ||
     EXECUTABLE_NAMES.flatMap((name) => directories.map((entry) => path.join(entry, name))).find(
       (candidatePath) => existsSync(candidatePath),
     );

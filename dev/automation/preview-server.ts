@@ -19,13 +19,17 @@ export interface PreviewServer {
   stop(): Promise<void>;
 }
 
-async function exportPreview(outputDirectory: string): Promise<void> {
+/** Returns the temporary directory that holds the export. */
+async function exportPreview(): Promise<string> {
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'leadline-preview-'));
   const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', outputDirectory], {
     projectDirectory: PREVIEW_PROJECT_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   await once(expo, 'exit');
-  if (expo.exitCode !== 0) throw new Error(`expo export exited with code ${expo.exitCode}`);
+  if (expo.exitCode === 0) return outputDirectory;
+  await rm(outputDirectory, { recursive: true, force: true });
+  throw new Error(`expo export exited with code ${expo.exitCode}`);
 }
 
 function createStaticServer(rootDirectory: string): Server {
@@ -46,8 +50,7 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   const { PREVIEW_URL } = ENVIRONMENT;
   if (PREVIEW_URL) return { url: PREVIEW_URL, stop: async () => undefined };
 
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'leadline-preview-'));
-  await exportPreview(outputDirectory);
+  const outputDirectory = await exportPreview();
   const server = createStaticServer(outputDirectory).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {

@@ -3,7 +3,7 @@ interface BannerButton {
   onPress?: () => void;
 }
 
-/** Shows a banner in place of any earlier one, until a press. The first button is its body. */
+/** Covers any earlier banner until a press or `durationMs`. The first button is the body. */
 export function showSystemBanner(buttons: readonly BannerButton[], durationMs: number): void {
   const banner = document.createElement('div');
   for (const { label, onPress } of buttons) {

@@ -41,8 +41,8 @@ function startPreviewServer(port: number): ChildProcess {
   return server;
 }
 
-/** Stops every server when one of them exits or when this process is told to stop. */
-function stopTogether(servers: readonly ChildProcess[]): void {
+/** Stops every server when one of them exits or when this process receives a termination signal. */
+function stopServersTogether(servers: readonly ChildProcess[]): void {
   const stopServers = (): void => servers.forEach((server) => server.kill());
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopServers);
   for (const server of servers) {
@@ -59,7 +59,7 @@ async function startServers(target: string | undefined): Promise<void> {
   }
   const phonePort = await findFreePort(FIRST_PHONE_PORT);
   const previewPort = await findFreePort(Math.max(FIRST_PREVIEW_PORT, phonePort + 1));
-  stopTogether([
+  stopServersTogether([
     ...(target === 'phone' ? [] : [startPreviewServer(previewPort)]),
     ...(target === 'preview' ? [] : [startPhoneServer(phonePort)]),
   ]);

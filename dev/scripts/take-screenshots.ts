@@ -3,14 +3,13 @@ import { parseArgs } from 'node:util';
 
 import type { Browser, Page } from 'playwright-core';
 
-import { launchChromium } from '@dev/automation/chromium';
 import {
   collectErrors,
   createPhonePage,
   FIXED_START_TIME,
   loadPreview,
 } from '@dev/automation/preview-page';
-import { startPreviewServer } from '@dev/automation/preview-server';
+import { runWithPreview } from '@dev/automation/preview-session';
 import { DATA_SCENES } from '@dev/screenshots/data-scenes';
 import { IMPORT_SCENES } from '@dev/screenshots/import-scenes';
 import { INSIGHTS_SCENES } from '@dev/screenshots/insights-scenes';
@@ -77,16 +76,14 @@ async function captureScene(browser: Browser, serverUrl: string, scene: Scene): 
 async function takeScreenshots(namePattern: RegExp): Promise<void> {
   const scenes = SCENES.filter(({ name }) => namePattern.test(name));
   if (scenes.length === 0) throw new Error(`No scene name matches ${namePattern}`);
-  const server = await startPreviewServer();
-  const browser = await launchChromium();
-  for (const scene of scenes) {
-    for (const error of new Set(await captureScene(browser, server.url, scene))) {
-      console.error(`${scene.name}: ${error}`);
-      process.exitCode = 1;
+  await runWithPreview(async (browser, serverUrl) => {
+    for (const scene of scenes) {
+      for (const error of new Set(await captureScene(browser, serverUrl, scene))) {
+        console.error(`${scene.name}: ${error}`);
+        process.exitCode = 1;
+      }
     }
-  }
-  await browser.close();
-  await server.stop();
+  });
 }
 
 void takeScreenshots(new RegExp(positionals.join('|')));
