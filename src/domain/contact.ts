@@ -63,7 +63,6 @@ export function suggestFollowUpTime(
   now: number,
 ): number | undefined {
   if (!isOpenStatus(contact.status) || contact.hasPlannedItem) return undefined;
-  return (wasReached(contact.outcome) ? QUICK_DATES.inThreeDays : QUICK_DATES.tomorrow).getTime(
-    now,
-  );
+  const quickDate = wasReached(contact.outcome) ? QUICK_DATES.inThreeDays : QUICK_DATES.tomorrow;
+  return quickDate.getTime(now);
 }

@@ -6,6 +6,7 @@ import type { Database } from './database';
 import type { Label } from './label';
 import { getLastContactsByLeadId } from './last-contact';
 import { isOpenStatus, type Lead, type LeadStatus, type Priority } from './lead';
+import { toTimestamp } from './timestamp';
 
 export const RECENT_CONTACT_DAY_COUNT = 14;
 
@@ -54,7 +55,7 @@ function listPredicates(
   if (categoryIds?.length) predicates.push((lead) => categoryIds.includes(lead.categoryId ?? null));
   if (attention) predicates.push(createAttentionPredicate(database, attention, now));
   if (createdSince !== undefined) {
-    const createdSinceAt = new Date(createdSince).toISOString();
+    const createdSinceAt = toTimestamp(createdSince);
     predicates.push((lead) => lead.createdAt >= createdSinceAt);
   }
   return predicates;

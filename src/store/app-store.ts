@@ -9,6 +9,7 @@ import type {
 } from '@/domain/operations/operation';
 import { createDefaultSettings, type Settings } from '@/domain/settings';
 import type { ProgressListener } from '@/domain/time-slicing';
+import { toTimestamp } from '@/domain/timestamp';
 import type { Services } from '@/services/services';
 import { DatabaseStorage } from '@/storage/database-storage';
 import { NewerSchemaError } from '@/storage/manifest';
@@ -25,7 +26,7 @@ export type StoreServices = Pick<Services, 'storage' | 'notifications' | 'calend
 /** Sets `changedSinceBackupAt` if this is the first record change since the last backup. */
 function recordChangeTime({ before, after }: Commit, now: number): Database {
   if (!haveRecordsChanged(before, after) || after.settings.changedSinceBackupAt) return after;
-  const changedSinceBackupAt = new Date(now).toISOString();
+  const changedSinceBackupAt = toTimestamp(now);
   return { ...after, settings: { ...after.settings, changedSinceBackupAt } };
 }
 

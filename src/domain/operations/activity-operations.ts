@@ -1,12 +1,13 @@
 import type { Activity } from '@/domain/activity';
 import { findLead, withRecords } from '@/domain/database';
+import { toTimestamp } from '@/domain/timestamp';
 
 import type { Operation, OperationContext } from './operation';
 
 type ActivityFields = Omit<Activity, 'id' | 'at'>;
 
 export function createActivity(fields: ActivityFields, context: OperationContext): Activity {
-  return { id: context.createId(), at: new Date(context.now).toISOString(), ...fields };
+  return { id: context.createId(), at: toTimestamp(context.now), ...fields };
 }
 
 /** Appends to the lead's timeline and sets its `updatedAt`. */

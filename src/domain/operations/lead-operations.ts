@@ -2,6 +2,7 @@ import { getRecordsOfLead } from '@/domain/collection';
 import { findLead, withoutRecords, withRecords, type Database } from '@/domain/database';
 import { getLabelName } from '@/domain/label';
 import type { Lead } from '@/domain/lead';
+import { toTimestamp } from '@/domain/timestamp';
 
 import { logActivity } from './activity-operations';
 import { combineOperations, type Operation, type OperationContext } from './operation';
@@ -67,7 +68,7 @@ function withLeadFields(
 
 function createLead(leadId: string, fields: Partial<LeadFields>): Operation {
   return (database, context) => {
-    const createdAt = new Date(context.now).toISOString();
+    const createdAt = toTimestamp(context.now);
     const status = fields.status ?? 'new';
     const timestamps = { createdAt, updatedAt: createdAt, statusChangedAt: createdAt };
     const lead: Lead = { id: leadId, firstName: '', priority: 'medium', status, ...timestamps };

@@ -1,6 +1,7 @@
 import { findRecord } from '@/domain/collection';
 import { findLead, withoutRecords, withRecords } from '@/domain/database';
 import type { Note } from '@/domain/note';
+import { toTimestamp } from '@/domain/timestamp';
 
 import { logActivity } from './activity-operations';
 import type { Operation } from './operation';
@@ -8,7 +9,7 @@ import type { Operation } from './operation';
 export function addNote(leadId: string, body: string): Operation {
   return (database, context) => {
     if (!findLead(database, leadId)) return database;
-    const createdAt = new Date(context.now).toISOString();
+    const createdAt = toTimestamp(context.now);
     const note = { id: context.createId(), leadId, body, createdAt, updatedAt: createdAt };
     // The activity omits the body, so that deleting the note deletes its text everywhere.
     const logNote = logActivity({ leadId, kind: 'note_added', detail: 'Note added' });
@@ -21,7 +22,7 @@ export function editNote(note: Note, body: string): Operation {
     const lead = findLead(database, note.leadId);
     const storedNote = findRecord(database.notes, note);
     if (!lead || !storedNote || storedNote.body === body) return database;
-    const updatedAt = new Date(context.now).toISOString();
+    const updatedAt = toTimestamp(context.now);
     return withRecords(database, {
       leads: [{ ...lead, updatedAt }],
       notes: [{ ...storedNote, body, updatedAt }],

@@ -1,5 +1,6 @@
 import { haveRecordsChanged, type Database } from '@/domain/database';
 import type { Settings, ViewSettings } from '@/domain/settings';
+import { toTimestamp } from '@/domain/timestamp';
 
 import type { Operation } from './operation';
 
@@ -20,7 +21,7 @@ export function updateViewSettings(fields: Partial<ViewSettings>): Operation {
 /** Records a backup of `backedUp`. Records that have changed since still count as not backed up. */
 export function recordBackup(backedUp: Database): Operation {
   return (database, { now }) => {
-    const lastBackupAt = new Date(now).toISOString();
+    const lastBackupAt = toTimestamp(now);
     const changedSinceBackupAt = haveRecordsChanged(backedUp, database) ? lastBackupAt : undefined;
     return withSettings(database, { lastBackupAt, changedSinceBackupAt });
   };
@@ -28,5 +29,5 @@ export function recordBackup(backedUp: Database): Operation {
 
 export function dismissBackupSuggestion(): Operation {
   return (database, { now }) =>
-    withSettings(database, { backupSuggestionDismissedAt: new Date(now).toISOString() });
+    withSettings(database, { backupSuggestionDismissedAt: toTimestamp(now) });
 }

@@ -1,6 +1,7 @@
 import { getRecordsOfLead } from '@/domain/collection';
 import { findLead, withoutRecords, withRecords } from '@/domain/database';
 import { STATUS_NAMES, type LeadStatus } from '@/domain/lead';
+import { toTimestamp } from '@/domain/timestamp';
 
 import { logActivity } from './activity-operations';
 import { combineOperations, type Operation } from './operation';
@@ -26,7 +27,7 @@ function setStatus(leadId: string, status: LeadStatus): Operation {
   return (database, context) => {
     const lead = findLead(database, leadId);
     if (!lead || lead.status === status) return database;
-    const statusChangedAt = new Date(context.now).toISOString();
+    const statusChangedAt = toTimestamp(context.now);
     const logChange = logActivity({
       leadId,
       kind: 'status_changed',
