@@ -1,7 +1,7 @@
 import type { DataSet } from '@/domain/database';
 
 import { buildLead } from './builders';
-import type { renderApp } from './render-app';
+import type { TestApp } from './render-app';
 
 /** Returns the text of a backup with only the required fields, and `fields` in their place. */
 export function buildBackupText(fields: Partial<DataSet> | Record<string, unknown> = {}): string {
@@ -20,10 +20,8 @@ export function buildBackupText(fields: Partial<DataSet> | Record<string, unknow
   });
 }
 
-type App = Awaited<ReturnType<typeof renderApp>>;
-
 /** Saves a backup from the Settings tab, and returns its text. */
-export async function createBackup(app: App): Promise<string> {
+export async function createBackup(app: TestApp): Promise<string> {
   await app.openTab('Settings');
   await app.press('Create backup');
   await app.press(/^Save to a folder/);
@@ -31,12 +29,12 @@ export async function createBackup(app: App): Promise<string> {
 }
 
 /** Picks a file through the Restore backup control of the current screen. */
-export async function pickBackup(app: App, text: string): Promise<void> {
+export async function pickBackup(app: TestApp, text: string): Promise<void> {
   app.services.files.nextPick = { name: 'backup.json', text };
   await app.press('Restore backup');
 }
 
-export async function restoreBackup(app: App, text: string): Promise<void> {
+export async function restoreBackup(app: TestApp, text: string): Promise<void> {
   await pickBackup(app, text);
   await app.press('Replace');
 }

@@ -37,6 +37,8 @@ function trackBackHandlers() {
   return handlers;
 }
 
+export type TestApp = Awaited<ReturnType<typeof renderApp>>;
+
 /** Starts the real app on the fakes, with a fake clock at `NOW`. */
 export async function renderApp({ data, prepare, now = NOW }: RenderOptions = {}) {
   jest.useFakeTimers({ now });

@@ -14,14 +14,14 @@ import { saveReminder } from '@/domain/operations/reminder-operations';
 import { changeStatus } from '@/domain/operations/status-operations';
 import { OFFSET_CHOICES_MIN, REPEATS } from '@/domain/reminder';
 
+import { findModelLead, findSharingReminder, listModelItems, listOpenReminders } from './model';
 import {
-  findModelLead,
-  findSharingReminder,
-  getDueTime,
-  listModelItems,
-  listOccurrencesAfter,
-  listOpenReminders,
-} from './model';
+  changeReminder,
+  completeModelItem,
+  findRepeatPastAlertTime,
+  setDueTime,
+  snoozeModelItem,
+} from './reminder-rules';
 
 // Each action changes `model` in place and returns the operation that should have that effect, or
 // undefined if it does not apply.
@@ -41,51 +41,6 @@ function formatTime(time) {
 
 function drawOptionalItem(random, items) {
   return items.length > 0 ? random.drawItem(items) : undefined;
-}
-
-/** Runs `change`, and then moves or ends the follow-up if `reminder` shared it. */
-function changeReminder(model, reminder, change) {
-  const lead = findModelLead(model, reminder.leadId);
-  const isShared = lead.followUpTime === getDueTime(reminder);
-  change();
-  const isOpen = model.reminders.includes(reminder) && !reminder.done;
-  if (isShared) lead.followUpTime = isOpen ? getDueTime(reminder) : undefined;
-}
-
-function setDueTime(reminder, dueTime) {
-  const isAlertMissed = dueTime > Date.now() && dueTime - reminder.offsetMin * 60_000 <= Date.now();
-  Object.assign(reminder, { dueTime, snoozeTime: isAlertMissed ? dueTime : undefined });
-}
-
-/** Returns the next occurrence of an overdue series, if its early alert time has passed. */
-function findRepeatPastAlertTime(reminder) {
-  if (reminder.repeat === 'none' || getDueTime(reminder) > Date.now()) return undefined;
-  const [dueTime] = listOccurrencesAfter(reminder, Date.now(), 1);
-  return dueTime - reminder.offsetMin * 60_000 <= Date.now() ? dueTime : undefined;
-}
-
-/** An occurrence that a snooze landed on is completed too. */
-function getTimeAfterCompletion(reminder, dueTime) {
-  const occurrences = listOccurrencesAfter(reminder, Date.now(), 30);
-  return occurrences[occurrences.indexOf(dueTime) + 1];
-}
-
-function completeModelItem(model, { leadId, reminder, dueTime }) {
-  const lead = findModelLead(model, leadId);
-  lead.activityCount++;
-  if (!reminder) return void (lead.followUpTime = undefined);
-  changeReminder(model, reminder, () => {
-    reminder.snoozeTime = undefined;
-    if (reminder.repeat === 'none') return void (reminder.done = true);
-    reminder.dueTime = getTimeAfterCompletion(reminder, dueTime);
-    const wasSuppressedBySnooze = reminder.dueTime < dueTime;
-    if (wasSuppressedBySnooze) setDueTime(reminder, reminder.dueTime);
-  });
-}
-
-function snoozeModelItem(model, { leadId, reminder }, time) {
-  if (reminder) changeReminder(model, reminder, () => (reminder.snoozeTime = time));
-  else findModelLead(model, leadId).followUpTime = time;
 }
 
 function createSaveOperation({ id, leadId, dueTime, offsetMin, repeat }) {
@@ -194,18 +149,18 @@ const LEAD_ACTIONS = {
 };
 
 const ITEM_ACTIONS = {
-  complete({ model }, item) {
+  completeItem({ model }, item) {
     completeModelItem(model, item);
     return completeItem(item);
   },
 
-  snooze({ model, random }, item) {
+  snoozeItem({ model, random }, item) {
     const time = drawTime(random, 1);
     snoozeModelItem(model, item, time);
     return snoozeItem(item, time);
   },
 
-  moveAllOverdue({ model, random }) {
+  snoozeOverdueItems({ model, random }) {
     const time = drawTime(random, 1);
     const overdueItems = listModelItems(model).filter(({ dueTime }) => dueTime < Date.now());
     for (const item of overdueItems) snoozeModelItem(model, item, time);
