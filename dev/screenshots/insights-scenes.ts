@@ -35,6 +35,13 @@ export const INSIGHTS_SCENES: Scene[] = [
   },
   { name: 'analytics', prepare: (page) => openAnalytics(page, 'All time') },
   { name: 'analytics-30-days', prepare: (page) => openAnalytics(page, '30 days') },
+  {
+    name: 'analytics-leads',
+    prepare: async (page) => {
+      await openAnalytics(page, '90 days');
+      await pressControl(page, /^Referral/);
+    },
+  },
   createChartScene('analytics-charts-30-days', '30 days'),
   createChartScene('analytics-charts-12-months', '12 months'),
   createChartScene('analytics-charts-all-time', 'All time'),

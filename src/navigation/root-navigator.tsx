@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AnalyticsScreen } from '@/screens/analytics-screen';
 import { CurrencyScreen } from '@/screens/currency-screen';
+import { FilteredLeadsScreen } from '@/screens/filtered-leads-screen';
 import { ImportScreen } from '@/screens/import-screen';
 import { LabelsScreen } from '@/screens/labels-screen';
 import { LeadDetailScreen } from '@/screens/lead-detail-screen';
@@ -22,6 +23,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="LeadDetail" getComponent={() => LeadDetailScreen} />
       <Stack.Screen name="LeadForm" getComponent={() => LeadFormScreen} />
       <Stack.Screen name="Analytics" getComponent={() => AnalyticsScreen} />
+      <Stack.Screen name="FilteredLeads" getComponent={() => FilteredLeadsScreen} />
       <Stack.Screen name="Import" getComponent={() => ImportScreen} />
       <Stack.Screen name="Labels" getComponent={() => LabelsScreen} />
       <Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />

@@ -15,6 +15,7 @@ export type StackParameters = {
   LeadDetail: { leadId: string };
   LeadForm: { leadId?: string } | undefined;
   Analytics: undefined;
+  FilteredLeads: { filter: Partial<LeadFilter> };
   Import: undefined;
   Labels: { collectionName: LabelCollectionName };
   Currency: undefined;

@@ -70,6 +70,33 @@ test('shows the period that Analytics sends as a removable chip', async () => {
   expect(screen.getByRole('button', { name: /^Remove filter: Added since/ })).toBeOnTheScreen();
 });
 
+describe('the leads of an Analytics row', () => {
+  async function openWebsiteLeads() {
+    const app = await renderApp({ data });
+    await app.press('Analytics');
+    await app.press(/^Website/);
+    return app;
+  }
+
+  test('go back to Analytics', async () => {
+    const app = await openWebsiteLeads();
+
+    await app.press('Back');
+
+    expect(screen.getByRole('heading', { name: 'Sales analytics' })).toBeVisible();
+  });
+
+  test('leave the Leads tab unfiltered', async () => {
+    const app = await openWebsiteLeads();
+    await app.press('Back');
+    await app.press('Back');
+
+    await app.openTab('Leads');
+
+    expect(listLeadNames()).toEqual(['Mara', 'Jonas']);
+  });
+});
+
 test('stops filtering by a source that was deleted', async () => {
   const app = await renderApp({ data });
   await app.openTab('Leads');

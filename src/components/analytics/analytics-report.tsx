@@ -7,9 +7,10 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { calculateAnalytics, type Analytics } from '@/domain/figures/analytics';
 import type { Period } from '@/domain/figures/period';
+import type { LeadFilter } from '@/domain/lead-filter';
 import { useAppState, useDatabase, useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
-import { useOpenLeads } from '@/navigation/use-app-navigation';
+import { useAppNavigation } from '@/navigation/use-app-navigation';
 
 import { FigureTiles } from './figure-tiles';
 import { LabelBreakdown } from './label-breakdown';
@@ -26,8 +27,13 @@ function PeriodNote({ startTime }: { startTime: number }): ReactNode {
 }
 
 function AddedLeadSections({ analytics }: { analytics: Analytics }): ReactNode {
-  const openLeads = useOpenLeads();
+  const navigation = useAppNavigation();
   const { added, startTime: createdSince } = analytics;
+
+  function showLeads(labelFilter: Partial<LeadFilter>): void {
+    navigation.navigate('FilteredLeads', { filter: { ...labelFilter, createdSince } });
+  }
+
   return (
     <>
       <SectionHeader title="Leads that reached each stage" />
@@ -39,12 +45,12 @@ function AddedLeadSections({ analytics }: { analytics: Analytics }): ReactNode {
           <LabelBreakdown
             labelKind="source"
             summaries={added.sources}
-            onSelect={(sourceId) => openLeads({ sourceIds: [sourceId], createdSince })}
+            onSelect={(sourceId) => showLeads({ sourceIds: [sourceId] })}
           />
           <LabelBreakdown
             labelKind="category"
             summaries={added.categories}
-            onSelect={(categoryId) => openLeads({ categoryIds: [categoryId], createdSince })}
+            onSelect={(categoryId) => showLeads({ categoryIds: [categoryId] })}
           />
         </>
       )}

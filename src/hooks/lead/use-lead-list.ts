@@ -7,7 +7,7 @@ import { useDatabase, useNow } from '@/hooks/use-app-state';
 
 import { useLeadSearch } from './use-lead-search';
 
-interface LeadList {
+export interface LeadListState {
   /** Filtered, searched and sorted. */
   leads: readonly Lead[];
   filter: LeadFilter;
@@ -17,7 +17,7 @@ interface LeadList {
   setSearchText: (text: string) => void;
   updateFilter: (changes: Partial<LeadFilter>) => void;
   /** Also clears the search. */
-  replaceFilter: (filter: Partial<LeadFilter>) => void;
+  clearFilter: () => void;
 }
 
 function useSortedLeads(filter: Partial<LeadFilter>, sort: LeadSort): readonly Lead[] {
@@ -30,7 +30,7 @@ function useSortedLeads(filter: Partial<LeadFilter>, sort: LeadSort): readonly L
 export function useLeadList(
   sort: LeadSort,
   routeFilter: Partial<LeadFilter> | undefined,
-): LeadList {
+): LeadListState {
   const [filter, setFilter] = useState(routeFilter ?? {});
   const [searchText, setSearchText] = useState('');
   const [appliedRouteFilter, setAppliedRouteFilter] = useState(routeFilter);
@@ -57,6 +57,6 @@ export function useLeadList(
     appliedQuery: search?.query,
     setSearchText,
     updateFilter: (changes) => setFilter((current) => ({ ...current, ...changes })),
-    replaceFilter,
+    clearFilter: () => replaceFilter({}),
   };
 }
