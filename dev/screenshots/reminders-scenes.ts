@@ -36,6 +36,7 @@ export const REMINDERS_SCENES: Scene[] = [
   { name: 'reminders-alerts-off', parameters: { notifications: 'denied' }, prepare: openReminders },
   { name: 'reminders-alerts-late', parameters: { exactAlarms: 'denied' }, prepare: openReminders },
   { name: 'reminders-snooze', prepare: pressAfter(openReminders, /^Snooze Jonas/) },
+  { name: 'reminders-snooze-upcoming', prepare: pressAfter(openReminders, /^Snooze Tomás/) },
   {
     name: 'reminders-snooze-picked',
     prepare: pressAfter(openReminders, /^Snooze Jonas/, 'Pick a time'),
@@ -54,6 +55,10 @@ export const REMINDERS_SCENES: Scene[] = [
       await pressControl(page, /^Call Jonas/);
       await fillField(page, 'Note (optional)', 'Happy with the quote, asking his partner');
     },
+  },
+  {
+    name: 'contact-log-new-lead',
+    prepare: pressAfter((page) => openLead(page, 'Priya Raman'), 'Log contact'),
   },
   { name: 'contact-log-manual', prepare: pressAfter(openMara, 'Log contact', 'Pick a date') },
   { name: 'lead-detail', prepare: openMara },

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
 import { AgendaList } from '@/components/reminder/agenda-list';
@@ -12,9 +13,11 @@ import { useAppState, useNow } from '@/hooks/use-app-state';
 import { useAppNavigation, useOpenLeads } from '@/navigation/use-app-navigation';
 
 function summarizeSections({ overdue, today }: AgendaSections): string {
-  const todayText = `${formatInteger(today.length)} today`;
-  if (overdue.length > 0) return `${formatInteger(overdue.length)} overdue · ${todayText}`;
-  return today.length > 0 ? todayText : 'Nothing due today';
+  const parts = compact([
+    overdue.length > 0 && `${formatInteger(overdue.length)} overdue`,
+    today.length > 0 && `${formatInteger(today.length)} today`,
+  ]);
+  return parts.join(' · ') || 'Nothing due today';
 }
 
 function NoReminders(): ReactNode {

@@ -32,6 +32,12 @@ describe('sections', () => {
     expect(listSectionTitles()).toEqual(['Overdue · 1', 'Today · 1', 'Upcoming · 1']);
   });
 
+  test('the subtitle omits today when only overdue items are due', async () => {
+    await openReminders([], { leads: [jonas] });
+
+    expect(screen.getByText('1 overdue')).toBeOnTheScreen();
+  });
+
   test('the badge counts an item as soon as it falls due', async () => {
     await openReminders([buildReminder(mara, { dueAt: '2027-01-14T11:00:00.000Z' })]);
 
@@ -118,6 +124,34 @@ describe('snooze', () => {
     await app.press('Pick a time');
     return app;
   }
+
+  test.each([
+    ['2027-01-13T16:30', 'In 1 hour', '2027-01-14T11:00'],
+    ['2027-01-14T15:30', '1 hour later', '2027-01-14T16:30'],
+    ['2027-01-14T15:30', 'Tomorrow', '2027-01-15T09:00'],
+    ['2027-01-25T15:30', '1 hour later', '2027-01-25T16:30'],
+    ['2027-01-25T15:30', '1 day later', '2027-01-26T15:30'],
+    ['2027-01-25T15:30', '1 week later', '2027-02-01T15:30'],
+    // The clocks go forward on 28 March, and the local time stays 15:30.
+    ['2027-03-27T15:30', '1 day later', '2027-03-28T14:30'],
+  ])('moves an item due at %s with "%s" to %s', async (dueAt, choiceName, expectedTime) => {
+    const app = await openReminders([buildReminder(mara, { dueAt: `${dueAt}:00.000Z` })]);
+    await app.press('Snooze Mara');
+
+    await app.press(new RegExp(`^${choiceName}`));
+
+    expect(listFireTimes(app)).toEqual([`${expectedTime}:00.000Z`]);
+  });
+
+  test('starts the picker of an upcoming item on the day after it', async () => {
+    const app = await openReminders([buildReminder(mara, { dueAt: '2027-01-25T15:30:00.000Z' })]);
+    await app.press('Snooze Mara');
+    await app.press('Pick a time');
+
+    await app.press('Move to this time');
+
+    expect(listFireTimes(app)).toEqual(['2027-01-26T15:30:00.000Z']);
+  });
 
   test('moves an item to a picked time', async () => {
     const app = await openTimePicker();

@@ -5,27 +5,21 @@ import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import { DateTimeBoxes } from '@/components/ui/date-time-field';
 import { Field } from '@/components/ui/field';
-import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { useOverlay } from '@/components/ui/overlay';
-import { QUICK_DATES, type QuickDate } from '@/domain/quick-dates';
 import { useDateFormatter } from '@/hooks/use-formatters';
 import { useTheme } from '@/theme/theme';
 
-const SNOOZE_DATES: (QuickDate & { icon: IconName })[] = [
-  { ...QUICK_DATES.inOneHour, icon: 'hourglass-outline' },
-  { ...QUICK_DATES.tomorrow, icon: 'sunny-outline' },
-  { ...QUICK_DATES.nextWeek, icon: 'calendar-outline' },
-];
+import { getSnoozeDates } from './snooze-dates';
 
-interface SnoozeOptionsProps {
-  /** Resolves to whether the change was saved, which closes the sheet. */
-  onChoose: (time: number) => Promise<boolean>;
+interface PickedTimeFormProps {
+  initialTime: number;
+  onChoose: (time: number) => Promise<void>;
 }
 
-function PickedTimeForm({ onChoose }: { onChoose: (time: number) => Promise<void> }): ReactNode {
+function PickedTimeForm({ initialTime, onChoose }: PickedTimeFormProps): ReactNode {
   const { tw } = useTheme();
-  const [time, setTime] = useState(() => QUICK_DATES.tomorrow.getTime(Date.now()));
+  const [time, setTime] = useState(initialTime);
   const [error, setError] = useState<string>();
 
   function changeTime(newTime: number): void {
@@ -48,21 +42,29 @@ function PickedTimeForm({ onChoose }: { onChoose: (time: number) => Promise<void
   );
 }
 
+interface SnoozeOptionsProps {
+  /** The item's current time. Absent when all overdue items are moved. */
+  dueTime?: number;
+  /** Resolves to whether the change was saved, which closes the sheet. */
+  onChoose: (time: number) => Promise<boolean>;
+}
+
 /** The content of a sheet that moves items to a future time. */
-export function SnoozeOptions({ onChoose }: SnoozeOptionsProps): ReactNode {
+export function SnoozeOptions({ dueTime, onChoose }: SnoozeOptionsProps): ReactNode {
   const { close } = useOverlay();
   const { formatDate, formatTime } = useDateFormatter();
   const [now] = useState(() => Date.now());
   const [isPicking, setIsPicking] = useState(false);
+  const { hour, day, week } = getSnoozeDates(dueTime ?? now, now);
 
   async function chooseTime(time: number): Promise<void> {
     if (await onChoose(time)) close();
   }
 
-  if (isPicking) return <PickedTimeForm onChoose={chooseTime} />;
+  if (isPicking) return <PickedTimeForm initialTime={day.getTime(now)} onChoose={chooseTime} />;
   return (
     <RowCard>
-      {SNOOZE_DATES.map(({ label, icon, getTime }) => (
+      {[hour, day, week].map(({ label, icon, getTime }) => (
         <ListRow
           key={label}
           icon={icon}

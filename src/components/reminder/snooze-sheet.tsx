@@ -28,7 +28,7 @@ export function SnoozeSheet({ item }: { item: AgendaItem }): ReactNode {
 
   return (
     <Sheet title="Snooze" subtitle={subtitle}>
-      <SnoozeOptions onChoose={(time) => snoozeOccurrence(item, time)} />
+      <SnoozeOptions dueTime={item.dueTime} onChoose={(time) => snoozeOccurrence(item, time)} />
       <View style={tw`-mt-1 flex-row flex-wrap justify-evenly`}>
         <Button isCompact variant="text" icon="create-outline" label="Edit" onPress={editItem} />
         <Button
