@@ -5,6 +5,7 @@ import { serializeBackup } from '@/formats/backup/serialize-backup';
 import {
   fillField,
   findText,
+  openLead,
   openTab,
   pickFile,
   pressControl,
@@ -23,13 +24,25 @@ async function pressInSettings(page: Page, ...controlNames: (string | RegExp)[])
 
 async function pickBackup(page: Page): Promise<void> {
   const database = createDatabase(createSampleData({ leadCount: 96, seed: 2, now: BACKUP_TIME }));
-  const content = await serializeBackup(database, BACKUP_TIME);
+  const content = (await serializeBackup(database, BACKUP_TIME)).join('');
   await pickFile(page, 'Restore backup', { name: 'backup.json', content });
   await findText(page, 'Replace all data?').waitFor();
 }
 
 function createSettingsScene(name: string, ...controlNames: (string | RegExp)[]): Scene {
   return { name, prepare: (page) => pressInSettings(page, ...controlNames) };
+}
+
+/** Makes the date picker throw, and then opens a sheet that renders it. */
+async function causeRenderError(page: Page): Promise<void> {
+  // React logs a caught render error, and a console error fails the scene.
+  await page.evaluate('void (console.error = () => {})');
+  await page.evaluate(
+    'void (window.services.DateTimeInput = () => { throw new Error("Simulated render error"); })',
+  );
+  await openLead(page, 'Mara Lindqvist');
+  await pressControl(page, 'Set reminder');
+  await findText(page, 'Something went wrong').waitFor();
 }
 
 export const DATA_SCENES: Scene[] = [
@@ -118,4 +131,5 @@ export const DATA_SCENES: Scene[] = [
     },
   },
   { name: 'recovery-restore', parameters: { storage: 'damaged' }, prepare: pickBackup },
+  { name: 'render-error', prepare: causeRenderError },
 ];

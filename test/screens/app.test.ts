@@ -17,7 +17,7 @@ test.each([
   expect(app.services.system.isSplashScreenVisible).toBe(false);
 });
 
-test('a render error shows the error screen, and Try again returns to the app', async () => {
+async function causeRenderError() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const lead = buildLead();
   const FailingInput = () => {
@@ -29,9 +29,25 @@ test('a render error shows the error screen, and Try again returns to the app', 
   });
   await openLeadDetail(app);
   await app.press('Set reminder');
+  return app;
+}
+
+test('a render error shows the error screen, and Try again returns to the app', async () => {
+  const app = await causeRenderError();
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
   await app.press('Try again');
 
   expect(screen.getByRole('heading', { name: 'Dashboard' })).toBeOnTheScreen();
+});
+
+test('the error screen creates a backup', async () => {
+  const app = await causeRenderError();
+
+  await app.press('Create backup');
+  await app.press(/^Save to a folder/);
+
+  expect(app.services.files.savedFiles).toMatchObject([
+    { name: 'leadline-backup-2027-01-14-1000.json' },
+  ]);
 });
