@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildLead, buildReminder } from '@test/support/builders';
 import { openLeadDetail, setSwitch } from '@test/support/reminder-screens';
@@ -6,6 +7,8 @@ import { renderApp } from '@test/support/render-app';
 
 const lead = buildLead({ phone: '07700 900123', email: 'mara@birch.example' });
 const dueCall = buildReminder(lead, { dueAt: '2027-01-14T11:00:00.000Z' });
+
+afterEach(() => jest.restoreAllMocks());
 
 async function returnFromContact(buttonName = 'Call', reminders = []) {
   const app = await renderApp({ data: { leads: [lead], reminders } });
@@ -47,7 +50,7 @@ test('a lead with a planned meeting gets no second follow-up by default', async 
 test('the note, the status and the due item are one commit', async () => {
   const app = await returnFromContact('Call', [dueCall]);
   await app.type('Note (optional)', 'Happy with the quote');
-  await app.press('Interested');
+  await app.press('Interested', 'radio');
   const setItem = jest.spyOn(app.services.storage, 'setItem');
 
   await app.press('Save');
@@ -58,6 +61,18 @@ test('the note, the status and the due item are one commit', async () => {
     notes: [{ body: 'Happy with the quote' }],
     reminders: [{ done: true }],
   });
+});
+
+test('a narrow window offers the status in a picker', async () => {
+  const window = { width: 320, height: 568, scale: 2, fontScale: 1 };
+  jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+  const app = await returnFromContact();
+
+  await app.press('Status: Contacted');
+  await app.press('Interested', 'radio');
+  await app.press('Save');
+
+  expect((await app.readStoredData()).leads).toMatchObject([{ status: 'interested' }]);
 });
 
 test('the due item stays open when its switch is off', async () => {
@@ -91,7 +106,7 @@ test('a text does not complete a due call', async () => {
 
 test('Converted asks about the reminders that stay open', async () => {
   const app = await returnFromContact('Call', [buildReminder(lead)]);
-  await app.press('Converted');
+  await app.press('Converted', 'radio');
   await app.press('Save');
 
   await app.press('Cancel reminders');
@@ -109,6 +124,16 @@ test('"I didn’t call" records nothing', async () => {
   await app.press('I didn’t call');
 
   expect(app.services.storage.writeCount).toBe(writeCount);
+});
+
+test('"I didn’t call" asks before it discards a typed note', async () => {
+  const app = await returnFromContact();
+  await app.type('Note (optional)', 'Happy with the quote');
+
+  await app.press('I didn’t call');
+  await app.press('Keep editing');
+
+  expect(screen.getByDisplayValue('Happy with the quote')).toBeOnTheScreen();
 });
 
 test('the sheet opens once for one call', async () => {

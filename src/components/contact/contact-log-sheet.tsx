@@ -2,18 +2,17 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { Field } from '@/components/ui/field';
 import { createOptions } from '@/components/ui/option';
 import { useOverlay } from '@/components/ui/overlay';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet, SheetDismissButton } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 import { CONTACT_CHANNELS } from '@/domain/activity';
 import { getItemType, type AgendaItem } from '@/domain/agenda';
 import { CHANNEL_NAMES, CHANNEL_OUTCOMES, OUTCOME_NAMES } from '@/domain/contact';
 import type { LinkChannel } from '@/domain/contact-links';
-import { describeLead, LEAD_STATUSES, STATUS_NAMES, type Lead } from '@/domain/lead';
+import { describeLead, type Lead } from '@/domain/lead';
 import { getNoteLengthError } from '@/domain/note';
 import { REMINDER_TYPE_NAMES } from '@/domain/reminder';
 import { useContactLog } from '@/hooks/contact/use-contact-log';
@@ -21,6 +20,7 @@ import { useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
 
 import { FollowUpChoice } from './follow-up-choice';
+import { StatusChoice } from './status-choice';
 
 const CHANNEL_OPTIONS = createOptions(CONTACT_CHANNELS, CHANNEL_NAMES);
 
@@ -54,7 +54,6 @@ export function ContactLogSheet({
   );
   const { title, dismissLabel } = SHEET_TEXTS[startedChannel ?? 'manual'];
   const noteError = getNoteLengthError(values.note);
-  const statuses = LEAD_STATUSES.filter((status) => status !== 'new' || lead.status === 'new');
 
   const footer = (
     <>
@@ -63,7 +62,7 @@ export function ContactLogSheet({
         isDisabled={Boolean(noteError)}
         onPress={async () => (await saveContact()) && close()}
       />
-      <Button variant="quiet" label={dismissLabel} onPress={close} />
+      <SheetDismissButton label={dismissLabel} />
     </>
   );
 
@@ -100,18 +99,11 @@ export function ContactLogSheet({
         onChangeText={(note) => updateValues({ note })}
         error={noteError}
       />
-      <Field label="Status">
-        <ChipRow>
-          {statuses.map((status) => (
-            <Chip
-              key={status}
-              label={STATUS_NAMES[status]}
-              isSelected={status === values.status}
-              onPress={() => updateValues({ status })}
-            />
-          ))}
-        </ChipRow>
-      </Field>
+      <StatusChoice
+        currentStatus={lead.status}
+        value={values.status}
+        onChange={(status) => updateValues({ status })}
+      />
       <FollowUpChoice
         value={values.followUpTime}
         plannedItem={plannedItem}

@@ -39,7 +39,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
             onPress={() => onChange(option.value)}
             hitSlop={{ top: 4, bottom: 4 }}
             style={tw.style(
-              'min-h-9 grow flex-row items-center justify-center gap-1.5 rounded-lg px-1 py-1',
+              'min-h-9 min-w-11 grow flex-row items-center justify-center gap-1.5 rounded-lg px-1 py-1',
               isTextLarge && 'min-h-11 px-3',
               isSelected && 'bg-raised shadow-sm',
             )}

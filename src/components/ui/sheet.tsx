@@ -15,6 +15,7 @@ import { useBackButton } from '@/hooks/use-back-button';
 import { useBottomMargin } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
+import { Button } from './button';
 import { OVERLAY_ANIMATION_MS, useOverlay } from './overlay';
 import { Text } from './text';
 import { hideToast } from './toast';
@@ -59,6 +60,12 @@ function SheetFooter(props: BottomSheetFooterProps): ReactNode {
       </View>
     </BottomSheetFooter>
   );
+}
+
+/** A button for a sheet's `footer`. It asks before it discards unsaved text. */
+export function SheetDismissButton({ label }: { label: string }): ReactNode {
+  const { dismiss } = useSheet();
+  return <Button variant="quiet" label={label} onPress={dismiss} />;
 }
 
 interface SheetProps {

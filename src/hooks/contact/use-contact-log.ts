@@ -14,6 +14,7 @@ import type { Lead, LeadStatus } from '@/domain/lead';
 import { logContact } from '@/domain/operations/contact-operations';
 import { isRepeating } from '@/domain/recurrence';
 import { cleanMultilineText } from '@/domain/text';
+import { toTimestamp } from '@/domain/timestamp';
 import { useCancelRemindersQuestion } from '@/hooks/lead/use-cancel-reminders-question';
 import { useDatabase, useNow } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
@@ -91,7 +92,7 @@ export function useContactLog(
       shouldCancelReminders,
       note: cleanMultilineText(note),
       dueItem: completedItem,
-      nextFollowUpAt: followUpTime === null ? undefined : new Date(followUpTime).toISOString(),
+      nextFollowUpAt: followUpTime === null ? undefined : toTimestamp(followUpTime),
     });
     if (!(await commit(operation))) return false;
     haptics.playConfirmation();
