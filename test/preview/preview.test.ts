@@ -175,6 +175,47 @@ test('a list of 10,000 leads stays virtualized while another screen covers it', 
   assert.ok(rowCount > 0 && rowCount < 100, `Expected 1 to 99 rendered rows, found ${rowCount}`);
 });
 
+test('a press on the open tab scrolls its list to the top', async () => {
+  await loadPreview(page, server.url);
+  await openTab(page, 'Leads');
+  const firstRow = findControl(page, /^Elena Moretti/);
+  await firstRow.hover();
+  await page.mouse.wheel(0, 5000);
+  await firstRow.waitFor({ state: 'detached' });
+
+  await openTab(page, 'Leads');
+
+  await firstRow.waitFor();
+});
+
+test('a contact search starts at the top of its matches', async () => {
+  await loadPreview(page, server.url, { leadCount: 0 });
+  await pressControl(page, 'Import leads');
+  await pressControl(page, /^Phone contacts/);
+  const firstRow = findControl(page, /^Meera Singh/);
+  await firstRow.hover();
+  await page.mouse.wheel(0, 5000);
+  await firstRow.waitFor({ state: 'detached' });
+
+  await fillField(page, 'Search contacts', 'a');
+
+  await firstRow.waitFor();
+});
+
+test('a toast on the Leads tab does not cover the plus button', async () => {
+  await loadPreview(page, server.url);
+  await openLead(page, 'Elena Moretti');
+  await pressControl(page, 'Delete lead');
+  await pressControl(page, 'Delete');
+  // A hover waits for the end of the toast's animation.
+  await findText(page, 'Lead deleted').hover();
+
+  const toastBox = await findText(page, 'Lead deleted').boundingBox();
+  const buttonBox = await findControl(page, 'Add lead').boundingBox();
+
+  assert.ok(toastBox.y + toastBox.height < buttonBox.y);
+});
+
 test('?notifications=denied shows the alerts-off banner', async () => {
   await loadPreview(page, server.url, { notifications: 'denied' });
 

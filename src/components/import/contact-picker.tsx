@@ -90,6 +90,8 @@ export function ContactPicker(
         )}
       </View>
       <FlashList
+        // A new query starts at the top of the list.
+        key={query}
         data={matches}
         keyExtractor={(contact) => contact.id}
         keyboardShouldPersistTaps="handled"

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -48,6 +49,7 @@ export function LeadList(props: LeadListProps): ReactNode {
     ? groupLeadsByCategory(leads, categories).flatMap((group) => [group, ...group.leads])
     : leads;
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RowCardSlice } from '@/components/ui/card';
@@ -47,6 +48,8 @@ function AgendaSectionHeader({ name, count }: { name: SectionName; count: number
 
 export function AgendaList({ sections }: { sections: AgendaSections }): ReactNode {
   const contentPadding = useContentPadding();
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useScrollToTop(listRef);
   const rows = listRows(sections);
   const isItemAt = (index: number): boolean => typeof rows[index] === 'object';
 
@@ -62,6 +65,7 @@ export function AgendaList({ sections }: { sections: AgendaSections }): ReactNod
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}

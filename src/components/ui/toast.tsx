@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
 import { useTabBarClearance } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
@@ -11,6 +14,9 @@ import { Touchable, type PressHandler } from './touchable';
 
 const VISIBILITY_MS = 4000;
 const VISIBILITY_WITH_ACTION_MS = 7000;
+const SLIDE_DURATION_MS = 200;
+
+const toastMarginStore = createStore(() => 0);
 
 interface ToastAction {
   label: string;
@@ -27,12 +33,13 @@ type ToastParameters = ToastConfigParams<ToastOptions>;
 
 function ToastCard({ type, text1, props: { detail, action } }: ToastParameters): ReactNode {
   const { tw, colors } = useTheme();
+  const marginBottom = useStore(toastMarginStore);
   const isError = type === 'error';
   return (
     <View
       style={[
         tw`mx-4 min-h-13 flex-row items-center gap-2.5 self-stretch rounded-2xl bg-tab-bar-surface px-4`,
-        { boxShadow: `0 4px 16px ${colors.shadow}` },
+        { marginBottom, boxShadow: `0 4px 16px ${colors.shadow}` },
       ]}
     >
       <Icon
@@ -77,7 +84,25 @@ function renderToast(parameters: ToastParameters): ReactNode {
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useTabBarClearance()} />;
+  const bottomOffset = useTabBarClearance();
+  // The library uses React Native's `Animated`, which ignores Reduce Motion.
+  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
+
+/** Raises toasts by `margin` points while the caller is mounted. */
+export function useToastMargin(margin: number): void {
+  useEffect(() => {
+    toastMarginStore.setState(margin);
+    return () => toastMarginStore.setState(0);
+  }, [margin]);
 }
 
 function showMessage(type: 'success' | 'error', message: string, options: ToastOptions): void {
