@@ -50,6 +50,10 @@ const LIST_SCENES: Scene[] = [
     prepare: (page) => pressFromLeads(page, /^Status filter/, 'Converted', 'Done'),
   },
   {
+    name: 'leads-toast',
+    prepare: (page) => pressFromLeads(page, /^Elena Moretti/, 'Delete lead', 'Delete'),
+  },
+  {
     name: 'leads-attention',
     prepare: (page) => pressControl(page, /no follow-up/i),
   },
@@ -81,6 +85,22 @@ const FORM_SCENES: Scene[] = [
       await pressFromLeads(page, 'Add lead', 'Tomorrow', 'Date');
       await page.getByLabel('Date value').fill('2027-01-12');
       await scrollToText(page, /in the past/);
+    },
+  },
+  {
+    name: 'lead-form-linked-reminder',
+    prepare: async (page) => {
+      await pressFromLeads(page, /^Mara Lindqvist/, 'Edit lead');
+      await scrollToText(page, /^Already planned/);
+    },
+  },
+  {
+    name: 'lead-form-linked-reminder-moved',
+    prepare: async (page) => {
+      await pressFromLeads(page, /^Priya Raman/, 'Set reminder', 'Save reminder', 'Edit lead');
+      await findText(page, 'Reminder saved').waitFor({ state: 'hidden' });
+      await pressControl(page, 'Next week');
+      await scrollToText(page, /^Saving also moves/);
     },
   },
   {

@@ -4,6 +4,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { useOverlay } from '@/components/ui/overlay';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { IMPORT_FIELD_NAMES, type ImportField } from '@/formats/import/import-field';
 
 const FIELD_GROUPS: Record<string, ImportField[]> = {
@@ -49,6 +50,9 @@ export function FieldSheet({ header, sample, field, onChange }: ColumnFieldProps
           </ChipRow>
         </Field>
       ))}
+      <Text variant="secondary" color="textSecondary">
+        “Keep in a note” saves each value with its column’s heading.
+      </Text>
     </Sheet>
   );
 }

@@ -28,6 +28,7 @@ export function LeadSummaryCard({ lead }: { lead: Lead }): ReactNode {
   const isTextLarge = useIsTextLarge();
   const name = getDisplayName(lead);
   const value = lead.estimatedValue === undefined ? undefined : formatMoney(lead.estimatedValue);
+  const primaryChannel = LINK_CHANNELS.find((channel) => getContactUrl(lead, channel));
 
   return (
     <Card style={tw`gap-3`}>
@@ -48,7 +49,7 @@ export function LeadSummaryCard({ lead }: { lead: Lead }): ReactNode {
           <Button
             key={channel}
             isCompact
-            variant={channel === 'call' && lead.phone ? 'primary' : 'tonal'}
+            variant={channel === primaryChannel ? 'primary' : 'tonal'}
             icon={CHANNEL_ICONS[channel]}
             label={CHANNEL_NAMES[channel]}
             isDisabled={!getContactUrl(lead, channel)}

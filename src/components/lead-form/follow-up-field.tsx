@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip';
 import { DateTimeBoxes, QuickDateChips } from '@/components/ui/date-time-field';
 import { Field } from '@/components/ui/field';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { LeadFormValues } from '@/domain/lead-form';
 import { getPastTimeWarning } from '@/domain/past-time';
 import { FOLLOW_UP_DATES, QUICK_DATES } from '@/domain/quick-dates';
+import { toTimestamp } from '@/domain/timestamp';
 
 import { PlannedItemNote } from './planned-item-note';
 
@@ -19,25 +20,22 @@ export function FollowUpField({ leadId }: { leadId: string }): ReactNode {
 
   function setDueTime(time: number): void {
     setLastChangeTime(Date.now());
-    field.onChange(new Date(time).toISOString());
+    field.onChange(toTimestamp(time));
   }
 
+  const pickAction = {
+    label: 'Pick a date',
+    onPress: () => setDueTime(QUICK_DATES.inOneHour.getTime(Date.now())),
+  };
+  const clearAction = { label: 'Clear', onPress: () => field.onChange('') };
   return (
     <>
       <SectionHeader
         title="Next follow-up"
-        action={
-          dueTime === undefined ? undefined : { label: 'Clear', onPress: () => field.onChange('') }
-        }
+        action={dueTime === undefined ? pickAction : clearAction}
       />
       <ChipRow>
         <QuickDateChips quickDates={FOLLOW_UP_DATES} value={dueTime} onChange={setDueTime} />
-        {dueTime === undefined && (
-          <Chip
-            label="Pick a date"
-            onPress={() => setDueTime(QUICK_DATES.inOneHour.getTime(Date.now()))}
-          />
-        )}
       </ChipRow>
       {dueTime !== undefined && (
         <Field

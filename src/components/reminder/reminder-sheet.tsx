@@ -91,7 +91,7 @@ export function ReminderSheet({ lead, item }: ReminderSheetProps): ReactNode {
         value={draft.type}
         onChange={(type) => updateDraft({ type })}
       />
-      <Field label="When" warning={getDraftWarning(draft, now)}>
+      <Field label="When" warning={getDraftWarning(draft, now, item?.reminder)}>
         <ChipRow>
           <QuickDateChips
             quickDates={FOLLOW_UP_DATES}

@@ -30,12 +30,12 @@ export function Chip(props: ChipProps): ReactNode {
     >
       <View
         style={tw.style(
-          'min-h-9 flex-row items-center gap-0.5 rounded-full border py-1',
+          'min-h-9 flex-row items-center gap-0.5 rounded-[24px] border py-1',
           trailingIcon ? 'pl-2.5 pr-1.5' : 'px-3',
           isSelected ? 'border-primary bg-primary-container' : 'border-chip-border bg-surface',
         )}
       >
-        <Text variant="label" color={color} numberOfLines={1} style={tw`shrink`}>
+        <Text variant="label" color={color} numberOfLines={2} style={tw`shrink`}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
-const BUTTON_WIDTH_WITH_GAP = 52;
+const GUTTER = 16;
+const BUTTON_WIDTH = 44;
+const BUTTON_GAP = 8;
 
 interface TabHeaderProps {
   title: string;
@@ -46,18 +48,23 @@ export function StackHeader({ title, backKind = 'back', children }: StackHeaderP
   const { tw } = useTheme();
   const navigation = useNavigation();
   const [firstWord, ...otherWords] = title.split(' ');
-  // Equal side widths center the title. The leading side shrinks first on a narrow screen.
-  const sideWidth = Math.max(1, Children.toArray(children).length) * BUTTON_WIDTH_WITH_GAP;
+  // Equal side widths center the title. The leading side shrinks on a narrow screen.
+  const sideWidth = Math.max(1, Children.toArray(children).length) * (BUTTON_WIDTH + BUTTON_GAP);
+  const maxTitleWidth = useWindowDimensions().width - 2 * GUTTER - BUTTON_WIDTH - sideWidth;
   return (
     <View style={tw`flex-row items-center px-4 pb-3 pt-2`}>
-      <View style={[tw`min-w-11`, { width: sideWidth, flexShrink: 1000 }]}>
+      <View style={[tw`shrink`, { width: sideWidth }]}>
         <IconButton
           icon={backKind === 'cancel' ? 'close' : 'arrow-back'}
           label={backKind === 'cancel' ? 'Cancel' : 'Back'}
           onPress={() => navigation.goBack()}
         />
       </View>
-      <Text role="heading" variant="screenTitle" style={tw`shrink grow text-center`}>
+      <Text
+        role="heading"
+        variant="screenTitle"
+        style={[tw`shrink-0 grow text-center`, { maxWidth: maxTitleWidth }]}
+      >
         <Text variant="screenTitle" color="primary">
           {firstWord}
         </Text>

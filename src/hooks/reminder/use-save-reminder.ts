@@ -4,6 +4,7 @@ import { useDialogs } from '@/components/ui/use-dialogs';
 import { saveReminder, type ReminderKey } from '@/domain/operations/reminder-operations';
 import type { ReminderDraft } from '@/domain/reminder-draft';
 import { cleanText } from '@/domain/text';
+import { toTimestamp } from '@/domain/timestamp';
 import { useStore } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
 
@@ -19,7 +20,7 @@ export function useSaveReminder(): SaveFunction {
   const { inform } = useDialogs();
 
   return async (target, { dueTime, message, isInCalendar, ...otherFields }) => {
-    const dueAt = new Date(dueTime).toISOString();
+    const dueAt = toTimestamp(dueTime);
     const fields = { ...otherFields, dueAt, message: cleanText(message) || undefined };
     if (!(await commit(saveReminder({ ...target, fields, isInCalendar })))) return false;
     showToast('Reminder saved');
