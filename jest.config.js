@@ -18,6 +18,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   'react-error-boundary',
   'react-native',
+  'saxen',
   'standard-navigation',
 ];
 

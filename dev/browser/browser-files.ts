@@ -11,9 +11,9 @@ function promptForFile(): Promise<File | undefined> {
   });
 }
 
-function downloadFile({ name, mimeType, text }: ExportedFile): void {
+function downloadFile({ name, mimeType, bytes }: ExportedFile): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);

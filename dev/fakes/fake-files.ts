@@ -13,12 +13,12 @@ export class FakeFiles implements FileService {
   readonly savedFiles: ExportedFile[] = [];
   /** The names of the picked and shared files that have a copy in the app's cache. */
   readonly cachedFileNames = new Set<string>();
-  /** Counts `readBytes` and `readText` calls. */
+  /** Counts `readBytes` calls. */
   readCount = 0;
   isSaveCancelled = false;
   /** While true, `pickFile`, `shareFile` and `saveFile` reject. */
   isFailing = false;
-  /** While true, `readBytes` and `readText` reject. */
+  /** While true, `readBytes` rejects. */
   areReadsFailing = false;
 
   async pickFile(): Promise<PickedFile | null> {
@@ -26,17 +26,14 @@ export class FakeFiles implements FileService {
     const file = this.nextPick;
     if (!file) return null;
     const bytes = 'bytes' in file ? file.bytes : new TextEncoder().encode(file.text);
-    const readBytes = async (): Promise<Uint8Array> => {
-      this.countRead(file.name);
-      return bytes;
-    };
     this.cachedFileNames.add(file.name);
     return {
       name: file.name,
       byteCount: file.byteCount ?? bytes.length,
-      readBytes,
-      // As on Android, a byte-order mark stays in the text.
-      readText: async () => new TextDecoder('utf-8', { ignoreBOM: true }).decode(await readBytes()),
+      readBytes: async () => {
+        this.countRead(file.name);
+        return bytes;
+      },
       deleteCopy: async () => void this.cachedFileNames.delete(file.name),
     };
   }

@@ -16,8 +16,9 @@ import {
   describeUnsettledColumn,
   FORMAT_NAMES,
 } from '@/formats/import/preview-messages';
-import { readImportFile, type ImportFile } from '@/formats/import/read-file';
+import { readImportFile } from '@/formats/import/read-file';
 import type { ImportTable } from '@/formats/import/table';
+import type { InputFile } from '@/formats/input-file';
 
 interface Problem {
   rowNumber: number;
@@ -58,7 +59,7 @@ function getSheetProblem({ sheetName, headerRowNumber = 1 }: ImportTable): Probl
 }
 
 /** Runs the import pipeline with the default choices and no existing leads. */
-export async function inspectImport(file: ImportFile, regionCode: string): Promise<ImportReport> {
+export async function inspectImport(file: InputFile, regionCode: string): Promise<ImportReport> {
   const [table, ...otherTables] = await readImportFile(file);
   const preview = await buildPreview({
     table,

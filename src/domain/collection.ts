@@ -27,7 +27,7 @@ export interface RecordChange<T> {
   after?: T;
 }
 
-function getLeadId(record: LeadRecord): string {
+export function getLeadId(record: LeadRecord): string {
   return record.leadId ?? record.id;
 }
 

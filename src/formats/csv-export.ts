@@ -57,11 +57,11 @@ async function groupNotesByLeadId(
   return notesByLeadId;
 }
 
-/** Returns one row for each lead, oldest first. */
+/** Returns the text of the file in consecutive chunks: one row for each lead, oldest first. */
 export async function serializeCsv(
   database: CsvSource,
   onProgress?: ProgressListener,
-): Promise<string> {
+): Promise<string[]> {
   const notesByLeadId = await groupNotesByLeadId(
     database.notes,
     getStageListener(onProgress, 0, NOTES_PROGRESS_SHARE),
@@ -94,8 +94,8 @@ export async function serializeCsv(
   const options = { columns: [...CSV_COLUMNS], header: false, newline: LINE_BREAK };
   const batches = await mapInTimeSlices(
     chunk(leads, BATCH_ROW_COUNT),
-    (batch) => Papa.unparse(batch.map(createRow), options),
+    (batch) => LINE_BREAK + Papa.unparse(batch.map(createRow), options),
     getStageListener(onProgress, NOTES_PROGRESS_SHARE, 1),
   );
-  return [BYTE_ORDER_MARK + CSV_COLUMNS.join(','), ...batches].join(LINE_BREAK);
+  return [BYTE_ORDER_MARK + CSV_COLUMNS.join(','), ...batches];
 }

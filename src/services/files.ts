@@ -3,8 +3,6 @@ export interface PickedFile {
   /** Known before the content is read. */
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
-  /** Decodes UTF-8. The result may start with a byte-order mark. iOS rejects a binary file. */
-  readText(): Promise<string>;
   /** Deletes the app's cached copy of the file. Never rejects. */
   deleteCopy(): Promise<void>;
 }
@@ -12,8 +10,7 @@ export interface PickedFile {
 export interface ExportedFile {
   name: string;
   mimeType: 'application/json' | 'text/csv';
-  /** Written as UTF-8. */
-  text: string;
+  bytes: Uint8Array<ArrayBuffer>;
 }
 
 export interface FileService {

@@ -78,10 +78,13 @@ export class DatabaseStorage {
     this.storedDatabase = database;
   }
 
-  async readReplacedDatabase(defaultSettings: Settings): Promise<Database> {
+  async readReplacedDatabase(
+    defaultSettings: Settings,
+    onProgress?: ProgressListener,
+  ): Promise<Database> {
     const replaced = this.manifest?.replaced;
     if (!replaced) throw new Error('The manifest references no replaced data');
-    return readDatabase(this.storage, replaced.chunkKeys, defaultSettings);
+    return readDatabase(this.storage, replaced.chunkKeys, defaultSettings, onProgress);
   }
 
   /** Chunks without a manifest mean data loss, so a manifest is written before the first chunk. */

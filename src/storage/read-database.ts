@@ -9,6 +9,7 @@ import type { Lead } from '@/domain/lead';
 import type { Note } from '@/domain/note';
 import type { Reminder } from '@/domain/reminder';
 import type { Settings } from '@/domain/settings';
+import type { ProgressListener } from '@/domain/time-slicing';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import type { ChunkKeys } from './manifest';
@@ -22,29 +23,36 @@ export async function readChunk<T>(storage: KeyValueStorage, key: string): Promi
   return records as T[];
 }
 
-async function readPartition<T>(storage: KeyValueStorage, keys: string[] = []): Promise<T[]> {
-  return flatten(await Promise.all(keys.map((key) => readChunk<T>(storage, key))));
-}
-
-function readCollection<T>(storage: KeyValueStorage, keys: string[][]): Promise<T[][]> {
-  return Promise.all(times(PARTITION_COUNT, (index) => readPartition<T>(storage, keys[index])));
-}
-
 /** Rejects if any chunk is missing or unreadable. */
 export async function readDatabase(
   storage: KeyValueStorage,
   chunkKeys: ChunkKeys,
   defaultSettings: Settings,
+  onProgress?: ProgressListener,
 ): Promise<Database> {
+  const chunkCount = Object.values(chunkKeys).flat(2).length;
+  let readCount = 0;
+
+  async function readPartition<T>(keys: string[] = []): Promise<T[]> {
+    const chunks = await Promise.all(keys.map((key) => readChunk<T>(storage, key)));
+    readCount += keys.length;
+    onProgress?.(readCount / Math.max(chunkCount, 1));
+    return flatten(chunks);
+  }
+
+  function readCollection<T>(keys: string[][]): Promise<T[][]> {
+    return Promise.all(times(PARTITION_COUNT, (index) => readPartition<T>(keys[index])));
+  }
+
   const [leads, notes, reminders, activities, sources, categories, [settings = defaultSettings]] =
     await Promise.all([
-      readCollection<Lead>(storage, chunkKeys.leads),
-      readCollection<Note>(storage, chunkKeys.notes),
-      readCollection<Reminder>(storage, chunkKeys.reminders),
-      readCollection<Activity>(storage, chunkKeys.activities),
-      readPartition<Label>(storage, chunkKeys.sources[0]),
-      readPartition<Label>(storage, chunkKeys.categories[0]),
-      readPartition<Settings>(storage, chunkKeys.settings[0]),
+      readCollection<Lead>(chunkKeys.leads),
+      readCollection<Note>(chunkKeys.notes),
+      readCollection<Reminder>(chunkKeys.reminders),
+      readCollection<Activity>(chunkKeys.activities),
+      readPartition<Label>(chunkKeys.sources[0]),
+      readPartition<Label>(chunkKeys.categories[0]),
+      readPartition<Settings>(chunkKeys.settings[0]),
     ]);
   return { leads, notes, reminders, activities, sources, categories, settings };
 }

@@ -105,8 +105,10 @@ export class AppStore {
     });
   }
 
-  readReplacedDatabase(): Promise<Database> {
-    return this.queue.run(() => this.storage.readReplacedDatabase(this.getDefaultSettings()));
+  readReplacedDatabase(onProgress?: ProgressListener): Promise<Database> {
+    return this.queue.run(() =>
+      this.storage.readReplacedDatabase(this.getDefaultSettings(), onProgress),
+    );
   }
 
   /** Returns what is readable after a failed load. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBackup, restoreBackup } from '@test/support/backup-files';
+import { createBackup, getFileText, restoreBackup } from '@test/support/backup-files';
 import { buildLead, buildNote, buildReminder } from '@test/support/builders';
 import { renderApp } from '@test/support/render-app';
 
@@ -14,7 +14,7 @@ test('acceptance 9: the CSV export has a header and two rows, and quotes a compa
   await app.press('Export CSV');
   await app.press(/^Share/);
 
-  expect(app.services.files.sharedFiles[0].text.split('\r\n')).toEqual([
+  expect(getFileText(app.services.files.sharedFiles[0]).split('\r\n')).toEqual([
     '\ufefffirstName,lastName,company,phone,email,source,category,priority,status,estimatedValue,nextFollowUpAt,createdAt,notes',
     'Mara,,"Birch, Oak & Co",,,,,medium,new,,,2027-01-08T09:00:00.000Z,',
     'Jonas,,,,,,,medium,new,,,2027-01-09T09:00:00.000Z,',

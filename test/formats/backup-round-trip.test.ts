@@ -3,16 +3,17 @@ import * as fc from 'fast-check';
 import { createDatabase, getDataSet, type Database } from '@/domain/database';
 import { withNotificationId } from '@/domain/notification-schedule';
 import { restoreSnapshot } from '@/domain/operations/restore-operations';
-import { parseBackup } from '@/formats/backup/parse-backup';
 import { serializeBackup } from '@/formats/backup/serialize-backup';
 import { serializeJsonExport } from '@/formats/json-export';
+import { encodeUtf8 } from '@/formats/utf8';
 import { createSampleData } from '@dev/sample-data/sample-data';
+import { parseBackup } from '@test/support/backup-files';
 import { buildContext, buildDatabase, buildLead, NOW } from '@test/support/builders';
 
 import { dataSetArbitrary } from './data-set-arbitrary';
 
-async function restoreText(text: string): Promise<Database> {
-  return restoreSnapshot(await parseBackup(text))(buildDatabase(), buildContext());
+async function restoreFile(bytes: Uint8Array): Promise<Database> {
+  return restoreSnapshot(await parseBackup(bytes))(buildDatabase(), buildContext());
 }
 
 test.each([
@@ -22,9 +23,9 @@ test.each([
   const property = fc.asyncProperty(dataSetArbitrary, async (dataSet) => {
     const reminders = dataSet.reminders.map(withNotificationId);
     const database = createDatabase({ ...dataSet, reminders });
-    const fileContent = Buffer.from(await serialize(database, NOW));
+    const bytes = await encodeUtf8(await serialize(database, NOW));
 
-    const restored = await restoreText(fileContent.toString());
+    const restored = await restoreFile(bytes);
 
     const settings = { ...dataSet.settings, lastBackupAt: new Date(NOW).toISOString() };
     expect(getDataSet(restored)).toEqual({ ...getDataSet(database), settings });
@@ -36,7 +37,7 @@ test.each([
 test('records keep their order across validation batches', async () => {
   const database = createDatabase(createSampleData({ leadCount: 200, seed: 1, now: NOW }));
 
-  const restored = await restoreText(await serializeBackup(database, NOW));
+  const restored = await restoreFile(await encodeUtf8(await serializeBackup(database, NOW)));
 
   expect(restored.activities).toEqual(database.activities);
 });
@@ -44,7 +45,9 @@ test('records keep their order across validation batches', async () => {
 test('a backup is standard JSON with the documented fields', async () => {
   const lead = buildLead();
 
-  expect(JSON.parse(await serializeBackup(buildDatabase({ leads: [lead] }), NOW))).toEqual({
+  expect(
+    JSON.parse((await serializeBackup(buildDatabase({ leads: [lead] }), NOW)).join('')),
+  ).toEqual({
     app: 'lead-tracker',
     schemaVersion: 1,
     exportedAt: '2027-01-14T10:00:00.000Z',
@@ -65,7 +68,7 @@ test('a JSON export names the source and category of a lead', async () => {
     categories: [{ id: 'category', name: 'Buyers' }],
   });
 
-  expect(JSON.parse(await serializeJsonExport(database, NOW)).leads).toMatchObject([
+  expect(JSON.parse((await serializeJsonExport(database, NOW)).join('')).leads).toMatchObject([
     { source: 'Referral', category: 'Buyers' },
   ]);
 });
@@ -73,7 +76,7 @@ test('a JSON export names the source and category of a lead', async () => {
 test('a JSON export is indented by two spaces', async () => {
   const database = buildDatabase({ leads: [buildLead(), buildLead()] });
 
-  const text = await serializeJsonExport(database, NOW);
+  const text = (await serializeJsonExport(database, NOW)).join('');
 
   expect(text).toBe(`${JSON.stringify(JSON.parse(text), null, 2)}\n`);
 });

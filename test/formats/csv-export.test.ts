@@ -10,12 +10,12 @@ const HEADER =
   'firstName,lastName,company,phone,email,source,category,priority,status,estimatedValue,nextFollowUpAt,createdAt,notes';
 
 async function exportRows(dataSet: Partial<DataSet>) {
-  const text = await serializeCsv(buildDatabase(dataSet));
+  const text = (await serializeCsv(buildDatabase(dataSet))).join('');
   return Papa.parse<Record<string, string>>(text, { header: true, delimiter: ',' }).data;
 }
 
 test('an empty database exports the byte-order mark and the header', async () => {
-  expect(await serializeCsv(buildDatabase())).toBe(`\ufeff${HEADER}`);
+  expect((await serializeCsv(buildDatabase())).join('')).toBe(`\ufeff${HEADER}`);
 });
 
 test('a lead is one row, quoted where needed', async () => {
@@ -29,14 +29,16 @@ test('a lead is one row, quoted where needed', async () => {
     estimatedValue: 5000.5,
     nextFollowUpAt: '2027-01-20T09:00:00.000Z',
   });
-  const text = await serializeCsv(
-    buildDatabase({
-      leads: [lead],
-      notes: [buildNote(lead)],
-      sources: [{ id: 'source', name: 'Referral' }],
-      categories: [{ id: 'category', name: 'Buyers' }],
-    }),
-  );
+  const text = (
+    await serializeCsv(
+      buildDatabase({
+        leads: [lead],
+        notes: [buildNote(lead)],
+        sources: [{ id: 'source', name: 'Referral' }],
+        categories: [{ id: 'category', name: 'Buyers' }],
+      }),
+    )
+  ).join('');
 
   expect(text.split('\r\n')[1]).toBe(
     'Mara,Lindqvist,"Birch, ""Oak"" & Co",07700 900123,mara@birch.example,Referral,Buyers,medium,new,5000.5,2027-01-20T09:00:00.000Z,2027-01-08T09:00:00.000Z,Prefers mornings',

@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import { listRecords } from '@/domain/collection';
 import { getRecordCounts } from '@/domain/record-counts';
-import { parseBackup, readBackupFile } from '@/formats/backup/parse-backup';
+import { readBackupFile } from '@/formats/backup/parse-backup';
 import { serializeChunks } from '@/storage/chunks';
-import { buildBackupText } from '@test/support/backup-files';
+import { buildBackupText, parseBackup } from '@test/support/backup-files';
 import { buildActivity, buildLead, buildNote, buildReminder } from '@test/support/builders';
 
 const VERSION_1_TEXT = readFileSync(path.join(__dirname, '../fixtures/backup-v1.json'), 'utf8');
@@ -68,6 +68,7 @@ describe('a valid backup', () => {
     ['2027-07-01 09:00:00.000Z', '2027-07-01T09:00:00.000Z'],
     ['2027-07-01T09:00+0200', '2027-07-01T07:00:00.000Z'],
     ['2027-07-01T09:00:00', '2027-07-01T08:00:00.000Z'],
+    ['+010000-01-01T09:00:00.000Z', '9999-12-31T23:59:59.999Z'],
   ])('the timestamp %s is stored as %s', async (createdAt, expectedTimestamp) => {
     expect(await parseLead({ createdAt })).toMatchObject({ createdAt: expectedTimestamp });
   });
@@ -89,6 +90,11 @@ describe('an invalid backup names the cause', () => {
     ['other JSON', '[1, 2]', 'This file wasn’t made by Leadline.'],
     ['another app', buildBackupText({ app: 'notes' }), 'This file wasn’t made by Leadline.'],
     ['a truncated file', VERSION_1_TEXT.slice(0, -200), 'The file is damaged or incomplete.'],
+    [
+      'Windows-1252 text',
+      Buffer.from(VERSION_1_TEXT.replace('Mara', 'Zoë'), 'latin1'),
+      'isn’t UTF-8',
+    ],
     ['a damaged line', VERSION_1_TEXT.replace('"high",', '"hi'), 'damaged or incomplete'],
   ])('%s', async (_, text, expectedCause) => {
     await expect(parseBackup(text)).rejects.toMatchObject({
@@ -145,9 +151,9 @@ describe('an invalid backup names the cause', () => {
   });
 
   test('a file above 200 MB is refused without being read', async () => {
-    const file = { byteCount: 200 * 1024 * 1024 + 1, readText: jest.fn() };
+    const file = { byteCount: 200 * 1024 * 1024 + 1, readBytes: jest.fn() };
 
     await expect(readBackupFile(file)).rejects.toThrow('larger than 200 MB');
-    expect(file.readText).not.toHaveBeenCalled();
+    expect(file.readBytes).not.toHaveBeenCalled();
   });
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDefaultSettings } from '@/domain/settings';
-import { createBackup } from '@test/support/backup-files';
+import { createBackup, getFileText } from '@test/support/backup-files';
 import { buildLead, NOW } from '@test/support/builders';
 import { renderApp } from '@test/support/render-app';
 
@@ -24,9 +24,8 @@ describe('delivering a file', () => {
     await app.press(action);
     await app.press(/^Save to a folder/);
 
-    expect(app.services.files.savedFiles).toEqual([
-      { name, mimeType, text: expect.stringContaining('Mara') },
-    ]);
+    expect(app.services.files.savedFiles).toMatchObject([{ name, mimeType }]);
+    expect(getFileText(app.services.files.savedFiles[0])).toContain('Mara');
     expect(screen.getByText(`Saved ${name}`)).toBeOnTheScreen();
   });
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createWorkbook } from '@dev/sample-data/workbook';
 import { buildLead } from '@test/support/builders';
-import { createWorkbook } from '@test/support/import-files';
 import { chooseFile, openImport, openPreview, readLeadNames } from '@test/support/import-screen';
 import { renderApp, waitUntilSettled } from '@test/support/render-app';
 

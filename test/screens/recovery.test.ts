@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '@dev/fakes/fake-services';
-import { buildBackupText, restoreBackup } from '@test/support/backup-files';
+import { buildBackupText, getFileText, restoreBackup } from '@test/support/backup-files';
 import { buildLead, buildNote } from '@test/support/builders';
 import { renderApp } from '@test/support/render-app';
 
@@ -48,7 +48,7 @@ test.each([
 
   await app.press('Export what is readable');
   await app.press(/^Save to a folder/);
-  await restoreBackup(app, app.services.files.savedFiles[0].text);
+  await restoreBackup(app, getFileText(app.services.files.savedFiles[0]));
 
   expect(await app.readStoredData()).toMatchObject(expected);
 });

@@ -46,11 +46,20 @@ describe('restoring a file', () => {
   });
 
   test('a file that is not text is not a valid backup', async () => {
+    const app = await openSettings({});
+    app.services.files.nextPick = { name: 'photo.jpg', bytes: Uint8Array.of(0xff, 0xd8, 0xff) };
+
+    await app.press('Restore backup');
+
+    expect(screen.getByText('Not a valid backup')).toBeOnTheScreen();
+  });
+
+  test('a failed read is reported', async () => {
     const app = await openSettings({}, ({ files }) => (files.areReadsFailing = true));
 
     await pickBackup(app, JONAS_BACKUP);
 
-    expect(screen.getByText('Not a valid backup')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t open the file')).toBeOnTheScreen();
   });
 
   test('a failed picker is reported', async () => {

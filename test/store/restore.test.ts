@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { getDataSet, createDatabase, type DataSet } from '@/domain/database';
 import { restoreSnapshot } from '@/domain/operations/restore-operations';
-import { parseBackup } from '@/formats/backup/parse-backup';
 import { AppStore } from '@/store/app-store';
 import { FakeCalendar } from '@dev/fakes/fake-calendar';
 import { FakeNotifications } from '@dev/fakes/fake-notifications';
@@ -10,7 +9,7 @@ import { FakeStorage } from '@dev/fakes/fake-storage';
 import { FakeSystem } from '@dev/fakes/fake-system';
 import { seedStorage } from '@dev/fakes/seed-storage';
 import { dataSetArbitrary } from '@test/formats/data-set-arbitrary';
-import { buildBackupText } from '@test/support/backup-files';
+import { buildBackupText, parseBackup } from '@test/support/backup-files';
 import { buildContext, buildDatabase, buildLead, buildReminder } from '@test/support/builders';
 
 async function loadStore(storage: FakeStorage): Promise<AppStore> {

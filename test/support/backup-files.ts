@@ -1,6 +1,9 @@
 import type { DataSet } from '@/domain/database';
+import { readBackupFile } from '@/formats/backup/parse-backup';
+import type { ExportedFile } from '@/services/files';
 
 import { buildLead } from './builders';
+import { createFile } from './import-files';
 import type { TestApp } from './render-app';
 
 /** Returns the text of a backup with only the required fields, and `fields` in their place. */
@@ -20,12 +23,21 @@ export function buildBackupText(fields: Partial<DataSet> | Record<string, unknow
   });
 }
 
+export function parseBackup(content: string | Uint8Array) {
+  return readBackupFile(createFile(content));
+}
+
+/** Keeps a byte-order mark. */
+export function getFileText({ bytes }: ExportedFile): string {
+  return Buffer.from(bytes).toString();
+}
+
 /** Saves a backup from the Settings tab, and returns its text. */
 export async function createBackup(app: TestApp): Promise<string> {
   await app.openTab('Settings');
   await app.press('Create backup');
   await app.press(/^Save to a folder/);
-  return app.services.files.savedFiles.at(-1).text;
+  return getFileText(app.services.files.savedFiles.at(-1));
 }
 
 /** Picks a file through the Restore backup control of the current screen. */

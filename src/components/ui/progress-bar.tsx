@@ -5,14 +5,12 @@ import { useTheme } from '@/theme/theme';
 
 interface ProgressBarProps {
   label: string;
-  /** From 0 to 1. */
-  fraction: number;
+  percent: number;
 }
 
-/** The spinner is animated natively, so it keeps moving while a parser blocks JavaScript. */
-export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
+/** The spinner keeps moving while the system reads or writes a file, which reports no progress. */
+export function ProgressBar({ label, percent }: ProgressBarProps): ReactNode {
   const { tw, colors } = useTheme();
-  const percent = Math.round(fraction * 100);
   return (
     <View
       accessible

@@ -66,11 +66,12 @@ function ProgressDialog({
   progress,
 }: {
   title: string;
+  /** In whole percent, so that most updates render nothing. */
   progress: StoreApi<number>;
 }): ReactNode {
   return (
     <Dialog title={title} message="Keep Leadline open until this finishes.">
-      <ProgressBar label={title} fraction={useStore(progress)} />
+      <ProgressBar label={title} percent={useStore(progress)} />
     </Dialog>
   );
 }
@@ -115,7 +116,7 @@ export function useDialogs(): Dialogs {
       const progress = createStore(() => 0);
       const close = openOverlay(<ProgressDialog title={title} progress={progress} />);
       return yieldToEventLoop()
-        .then(() => task((fraction) => progress.setState(fraction)))
+        .then(() => task((fraction) => progress.setState(Math.round(fraction * 100))))
         .finally(close);
     },
   };

@@ -1,13 +1,14 @@
 import { listRecords } from '@/domain/collection';
 import type { Database } from '@/domain/database';
 import { isOpenStatus } from '@/domain/lead';
+import { toTimestamp } from '@/domain/timestamp';
 
 import { countContactsByWeek, sumValueByMonth } from './analytics-series';
 import { buildFunnel, type FunnelStage } from './funnel';
 import { summarizeByLabel, type LabelSummary } from './label-summary';
 import { summarizeLeads, type LeadSummary } from './lead-summary';
 import { getPeriodStartTime, type Period } from './period';
-import { toTimestamp, type SeriesPoint, type Weekday } from './time-buckets';
+import type { SeriesPoint, Weekday } from './time-buckets';
 import { calculateMedianDaysToConvert } from './time-to-convert';
 
 export interface Analytics {

@@ -5,15 +5,10 @@ import { listRecords, type Collection } from '@/domain/collection';
 import type { Database } from '@/domain/database';
 import type { Lead } from '@/domain/lead';
 import { memoizeByReference } from '@/domain/memoize';
+import { toTimestamp } from '@/domain/timestamp';
 
 import { summarizeLeads, type LeadSummary } from './lead-summary';
-import {
-  countByBucket,
-  listWeeks,
-  toTimestamp,
-  type SeriesPoint,
-  type Weekday,
-} from './time-buckets';
+import { countByBucket, listWeeks, type SeriesPoint, type Weekday } from './time-buckets';
 
 const WEEK_COUNT = 8;
 

@@ -5,6 +5,7 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import sortedIndex from 'lodash/sortedIndex';
 
 import type { DeviceLocale } from '@/domain/locale';
+import { toTimestamp } from '@/domain/timestamp';
 
 export type Weekday = DeviceLocale['firstWeekday'];
 
@@ -16,11 +17,6 @@ export interface TimeBucket {
 
 export interface SeriesPoint extends TimeBucket {
   value: number;
-}
-
-/** Records compare with the result as strings, which avoids parsing the date of each one. */
-export function toTimestamp(time: number): string {
-  return new Date(time).toISOString();
 }
 
 function listBuckets(
@@ -50,7 +46,10 @@ export function listMonths(firstTime: number, now: number): TimeBucket[] {
   return listBuckets(firstTime, now, (startTime) => startOfMonth(addMonths(startTime, 1)));
 }
 
-/** `aggregate` receives the bounds of each bucket as timestamps. `endAt` is exclusive. */
+/**
+ * `aggregate` receives the bounds of each bucket as timestamps, which records compare with as
+ * strings, without parsing. `endAt` is exclusive.
+ */
 export function buildSeries(
   buckets: readonly TimeBucket[],
   aggregate: (startAt: string, endAt: string) => number,

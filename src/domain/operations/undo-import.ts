@@ -1,28 +1,59 @@
 import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
+import range from 'lodash/range';
 
 import {
+  getLeadId,
+  getPartition,
   listRecordChanges,
   listRecords,
+  PARTITION_COUNT,
   type Collection,
   type LeadRecord,
+  type Partition,
 } from '@/domain/collection';
-import { withoutRecords, type Database } from '@/domain/database';
+import type { Database, RecordLists } from '@/domain/database';
 import { LABEL_FIELDS, type Label, type LabelCollectionName } from '@/domain/label';
+import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
 
-import type { Commit, Operation } from './operation';
+import type { AsyncOperation, Commit } from './operation';
 
 const RECORD_COLLECTION_NAMES = ['leads', 'notes', 'reminders', 'activities'] as const;
 
 /** Returns the ids of the leads whose fields, notes, reminders or activities differ. */
-function getEditedLeadIds(before: Database, after: Database): Set<string | undefined> {
-  return new Set(
-    RECORD_COLLECTION_NAMES.flatMap((name) =>
-      listRecordChanges<LeadRecord>(before[name], after[name])
-        .filter((change) => !isEqual(change.before, change.after))
-        .map((change) => change.before ?? change.after)
-        .map((record) => record?.leadId ?? record?.id),
-    ),
+function listEditedLeadIds(before: Database, after: Database, partitionIndex: number): string[] {
+  return RECORD_COLLECTION_NAMES.flatMap((name) =>
+    listRecordChanges<LeadRecord>(
+      [getPartition<LeadRecord>(before[name], partitionIndex)],
+      [getPartition<LeadRecord>(after[name], partitionIndex)],
+    )
+      .filter((change) => !isEqual(change.before, change.after))
+      .flatMap((change) => change.before ?? change.after ?? [])
+      .map(getLeadId),
   );
+}
+
+/** Returns one partition of each collection, without the imported leads that are unedited. */
+function revertPartition(database: Database, commit: Commit, partitionIndex: number): RecordLists {
+  const listLeadIds = ({ leads }: Database): string[] =>
+    map(getPartition(leads, partitionIndex), 'id');
+  const keptIds = new Set([
+    ...listLeadIds(commit.before),
+    ...listEditedLeadIds(commit.after, database, partitionIndex),
+  ]);
+  const removedIds = new Set(listLeadIds(commit.after).filter((id) => !keptIds.has(id)));
+  const listKeptRecords = <T extends LeadRecord>(collection: Collection<T>): Partition<T> => {
+    const partition = getPartition(collection, partitionIndex);
+    const keptRecords = partition.filter((record) => !removedIds.has(getLeadId(record)));
+    // An unchanged partition keeps its identity, and so its cached data.
+    return keptRecords.length < partition.length ? keptRecords : partition;
+  };
+  return {
+    leads: listKeptRecords(database.leads),
+    notes: listKeptRecords(database.notes),
+    reminders: listKeptRecords(database.reminders),
+    activities: listKeptRecords(database.activities),
+  };
 }
 
 function removeUnusedNewLabels(
@@ -37,18 +68,20 @@ function removeUnusedNewLabels(
 }
 
 /** Reverts the commit of `importLeads`, except for the leads that have been edited since. */
-export function undoImport(commit: Commit): Operation {
-  return (database) => {
-    const editedLeadIds = getEditedLeadIds(commit.after, database);
-    const listUnedited = <T extends LeadRecord>(select: (from: Database) => Collection<T>): T[] =>
-      listRecordChanges(select(commit.before), select(commit.after)).flatMap(({ after }) =>
-        after && !editedLeadIds.has(after.leadId ?? after.id) ? [after] : [],
-      );
-    const reverted = withoutRecords(database, {
-      leads: listUnedited(({ leads }) => leads),
-      notes: listUnedited(({ notes }) => notes),
-      activities: listUnedited(({ activities }) => activities),
-    });
+export function undoImport(commit: Commit, onProgress?: ProgressListener): AsyncOperation {
+  return async (database) => {
+    const partitions = await mapInTimeSlices(
+      range(PARTITION_COUNT),
+      (partitionIndex) => revertPartition(database, commit, partitionIndex),
+      onProgress,
+    );
+    const reverted = {
+      ...database,
+      leads: map(partitions, 'leads'),
+      notes: map(partitions, 'notes'),
+      reminders: map(partitions, 'reminders'),
+      activities: map(partitions, 'activities'),
+    };
     return {
       ...reverted,
       sources: removeUnusedNewLabels(reverted, commit, 'sources'),

@@ -13,6 +13,7 @@ import { MAX_ESTIMATED_VALUE } from '@/domain/lead-rules';
 import { MAX_NOTE_LENGTH, type Note } from '@/domain/note';
 import { REMINDER_TYPES, REPEATS, type Reminder } from '@/domain/reminder';
 import { APPEARANCES } from '@/domain/settings';
+import { toTimestamp } from '@/domain/timestamp';
 
 export const BACKUP_APP_ID = 'lead-tracker';
 
@@ -25,14 +26,15 @@ const MAX_DETAIL_LENGTH = 20_000;
 const MINUTES_PER_DAY = 24 * 60;
 const MAX_OFFSET_MIN = 366 * MINUTES_PER_DAY;
 const CANONICAL_TIMESTAMP = /^.{10}T.{12}Z$/;
-/** With no zone, a timestamp is local time. */
-const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)?$/;
+/** With no zone, a timestamp is local time. A six-digit year is limited to the stored range. */
+const ISO_TIMESTAMP =
+  /^(\d{4}|[+-]\d{6})-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)?$/;
 
 /** Returns an invalid `timestamp` unchanged: the format check reports it. */
 function normalizeTimestamp(timestamp: string): string {
   if (CANONICAL_TIMESTAMP.test(timestamp) || !ISO_TIMESTAMP.test(timestamp)) return timestamp;
   const date = parseISO(timestamp);
-  return Number.isNaN(date.getTime()) ? timestamp : date.toISOString();
+  return Number.isNaN(date.getTime()) ? timestamp : toTimestamp(date.getTime());
 }
 
 /** Requires a schema for each optional field too, since a restore drops the fields that it lacks. */

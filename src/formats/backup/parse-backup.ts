@@ -2,6 +2,8 @@ import type { Snapshot } from '@/domain/operations/restore-operations';
 import { getStageListener } from '@/domain/progress';
 import { SCHEMA_VERSION } from '@/domain/settings';
 import type { ProgressListener } from '@/domain/time-slicing';
+import type { InputFile } from '@/formats/input-file';
+import { decodeUtf8 } from '@/formats/utf8';
 
 import { BackupError } from './backup-error';
 import {
@@ -11,22 +13,19 @@ import {
   settingsSchema,
   versionSchema,
 } from './backup-schema';
-import { parseJson } from './json-layout';
+import { parseJson } from './parse-json';
 import { parseFields, readRecords } from './read-records';
 
 export const MAX_BACKUP_MEGABYTE_COUNT = 200;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTE_COUNT * 1024 * 1024;
 
-const JSON_PROGRESS_SHARE = 0.2;
+const DECODED_FRACTION = 0.05;
+const PARSED_FRACTION = 0.25;
 const HOW_TO_CHOOSE = 'Choose a .json file made with Create backup.';
+const NOT_UTF8_MESSAGE = `The file isn’t UTF-8 text. ${HOW_TO_CHOOSE}`;
 
 export interface Backup extends Snapshot {
   exportedAt: string;
-}
-
-export interface BackupFile {
-  byteCount: number;
-  readText(): Promise<string>;
 }
 
 function describeUnparsableText(text: string): string {
@@ -34,18 +33,37 @@ function describeUnparsableText(text: string): string {
   if (/^\s*\{/.test(text) && text.includes(BACKUP_APP_ID)) {
     return 'The file is damaged or incomplete. Try another copy of it.';
   }
-  if (text.includes('\0')) return `The file isn’t UTF-8 text. ${HOW_TO_CHOOSE}`;
+  if (text.includes('\0')) return NOT_UTF8_MESSAGE;
   return `This is a different kind of file. ${HOW_TO_CHOOSE} For a spreadsheet or contacts, use Import leads.`;
 }
 
-/** Validates the whole of `text`. Rejects with a `BackupError` that names the first problem. */
-export async function parseBackup(text: string, onProgress?: ProgressListener): Promise<Backup> {
-  const json = await parseJson(
-    text.replace(/^\ufeff/, ''),
-    getStageListener(onProgress, 0, JSON_PROGRESS_SHARE),
-  ).catch(() => {
-    throw new BackupError(describeUnparsableText(text));
-  });
+async function readJson(bytes: Uint8Array, onProgress?: ProgressListener): Promise<unknown> {
+  const chunks = await decodeUtf8(bytes, getStageListener(onProgress, 0, DECODED_FRACTION)).catch(
+    () => {
+      throw new BackupError(NOT_UTF8_MESSAGE);
+    },
+  );
+  return parseJson(chunks, getStageListener(onProgress, DECODED_FRACTION, PARSED_FRACTION)).catch(
+    () => {
+      throw new BackupError(describeUnparsableText(chunks.join('')));
+    },
+  );
+}
+
+/**
+ * Validates the whole of `file`, and rejects with a `BackupError` that names the first problem.
+ * A file above `MAX_BACKUP_BYTE_COUNT` is refused without being read.
+ */
+export async function readBackupFile(
+  file: InputFile,
+  onProgress?: ProgressListener,
+): Promise<Backup> {
+  if (file.byteCount > MAX_BACKUP_BYTE_COUNT) {
+    throw new BackupError(
+      `The file is larger than ${MAX_BACKUP_MEGABYTE_COUNT} MB, the most that Leadline can restore.`,
+    );
+  }
+  const json = await readJson(await file.readBytes(), onProgress);
 
   if (!headerSchema.safeParse(json).success) {
     throw new BackupError(`This file wasn’t made by Leadline. ${HOW_TO_CHOOSE}`);
@@ -59,24 +77,7 @@ export async function parseBackup(text: string, onProgress?: ProgressListener): 
 
   const document = parseFields(documentSchema, json, () => 'The file');
   const settings = parseFields(settingsSchema, document.settings, () => 'The settings section');
-  const records = await readRecords(document, getStageListener(onProgress, JSON_PROGRESS_SHARE, 1));
+  const records = await readRecords(document, getStageListener(onProgress, PARSED_FRACTION, 1));
   const { exportedAt } = document;
   return { ...records, exportedAt, settings: { ...settings, lastBackupAt: exportedAt } };
-}
-
-/** Like `parseBackup`, and refuses a `file` above `MAX_BACKUP_BYTE_COUNT` without reading it. */
-export async function readBackupFile(
-  file: BackupFile,
-  onProgress?: ProgressListener,
-): Promise<Backup> {
-  if (file.byteCount > MAX_BACKUP_BYTE_COUNT) {
-    throw new BackupError(
-      `The file is larger than ${MAX_BACKUP_MEGABYTE_COUNT} MB, the most that Leadline can restore.`,
-    );
-  }
-  // iOS rejects a file that is not text, such as a photo.
-  const text = await file.readText().catch(() => {
-    throw new BackupError(`The file can’t be read as text. ${HOW_TO_CHOOSE}`);
-  });
-  return parseBackup(text, onProgress);
 }

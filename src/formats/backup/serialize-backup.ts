@@ -3,10 +3,10 @@ import { SCHEMA_VERSION } from '@/domain/settings';
 import type { ProgressListener } from '@/domain/time-slicing';
 
 import { BACKUP_APP_ID } from './backup-schema';
-import { stringifyInLines } from './json-layout';
+import { stringifyJson } from './stringify-json';
 
 /** Returns the fields that precede the record lists. `now` is in epoch milliseconds. */
-export function createBackupHeader({ settings }: Database, now: number): object {
+function createHeader({ settings }: Database, now: number): object {
   const { currency, defaultOffsetMin, appearance } = settings;
   return {
     app: BACKUP_APP_ID,
@@ -16,11 +16,13 @@ export function createBackupHeader({ settings }: Database, now: number): object 
   };
 }
 
+/** Returns the text of the file in consecutive chunks. */
 export function serializeBackup(
   database: Database,
   now: number,
   onProgress?: ProgressListener,
-): Promise<string> {
+  indentWidth = 0,
+): Promise<string[]> {
   const { sources, categories, leads, notes, reminders, activities } = database;
   const lists = {
     sources: [sources],
@@ -30,5 +32,5 @@ export function serializeBackup(
     reminders,
     activities,
   };
-  return stringifyInLines(createBackupHeader(database, now), lists, onProgress);
+  return stringifyJson({ header: createHeader(database, now), lists }, indentWidth, onProgress);
 }

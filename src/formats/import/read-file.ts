@@ -1,4 +1,5 @@
 import type { ProgressListener } from '@/domain/time-slicing';
+import type { InputFile } from '@/formats/input-file';
 
 import { mapColumns } from './column-mapping';
 import { ImportError } from './import-error';
@@ -7,13 +8,8 @@ import { assertByteCount } from './limits';
 import { readCsv } from './readers/csv-reader';
 import { decodeText } from './readers/text-decoding';
 import { isVcardText, readVcards } from './readers/vcard-reader';
-import { readXlsx } from './readers/xlsx-reader';
+import { readXlsx } from './readers/xlsx/xlsx-reader';
 import type { ImportTable, ImportTables } from './table';
-
-export interface ImportFile {
-  byteCount: number;
-  readBytes(): Promise<Uint8Array>;
-}
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const LEGACY_OFFICE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
@@ -50,7 +46,7 @@ async function readTables(
  * Rejects with an `ImportError` for a refusal.
  */
 export async function readImportFile(
-  file: ImportFile,
+  file: InputFile,
   onProgress?: ProgressListener,
 ): Promise<ImportTables> {
   assertByteCount(file.byteCount);

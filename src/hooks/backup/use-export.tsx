@@ -7,7 +7,6 @@ import {
 import { useOpenOverlay } from '@/components/ui/overlay';
 import { showToast } from '@/components/ui/toast';
 import { useDialogs } from '@/components/ui/use-dialogs';
-import { fitsByteCount } from '@/domain/byte-count';
 import type { Database } from '@/domain/database';
 import { recordBackup } from '@/domain/operations/settings-operations';
 import { MAX_BACKUP_BYTE_COUNT, MAX_BACKUP_MEGABYTE_COUNT } from '@/formats/backup/parse-backup';
@@ -51,7 +50,7 @@ export function useExport(): ExportFunction {
 
   /** Resolves to whether `file` counts as a backup. The share sheet does not report its result. */
   async function verifyBackup(file: ExportedFile, destination: Destination): Promise<boolean> {
-    if (!fitsByteCount(file.text, MAX_BACKUP_BYTE_COUNT)) {
+    if (file.bytes.length > MAX_BACKUP_BYTE_COUNT) {
       await inform(
         'This backup is too large to restore',
         `It holds all your data, but Leadline restores files of up to ${MAX_BACKUP_MEGABYTE_COUNT} MB. Keep it, delete leads you no longer need, and back up again.`,

@@ -47,8 +47,8 @@ export function useRestore(): RestoreActions {
     },
 
     undoRestore: async () => {
-      const database = await runWithProgress('Reading your earlier data', () =>
-        store.readReplacedDatabase(),
+      const database = await runWithProgress('Reading your earlier data', (onProgress) =>
+        store.readReplacedDatabase(onProgress),
       ).catch(() =>
         inform('Couldn’t undo the restore', 'The earlier data can’t be read. Nothing has changed.'),
       );

@@ -6,6 +6,7 @@ import { useDialogs } from '@/components/ui/use-dialogs';
 import { formatCount } from '@/domain/count-format';
 import type { Commit } from '@/domain/operations/operation';
 import { countImportedLeads, undoImport } from '@/domain/operations/undo-import';
+import { getStageListener } from '@/domain/progress';
 import { useCommit } from '@/hooks/use-commit';
 import { useSharedInstance } from '@/hooks/use-shared-instance';
 
@@ -43,7 +44,9 @@ export function useLastImport(): LastImport {
     });
     if (!isConfirmed) return false;
     const undo = await runWithProgress('Undoing the import', (onProgress) =>
-      commit(undoImport(lastImport.commit), { onProgress }),
+      commit(undoImport(lastImport.commit, getStageListener(onProgress, 0, 0.5)), {
+        onProgress: getStageListener(onProgress, 0.5, 1),
+      }),
     );
     if (!undo) return false;
     const keptCount = countImportedLeads(lastImport.commit, undo.after);

@@ -33,16 +33,15 @@ async function pickFile(): Promise<PickedFile | null> {
     // `asset.size` is absent for some Android providers.
     byteCount: copy.size,
     readBytes: () => copy.bytes(),
-    readText: () => copy.text(),
     deleteCopy: async () => tryToDelete(copy),
   };
 }
 
 /** The copy stays in the cache, because the receiving app may read it after the sheet closes. */
-async function shareFile({ name, mimeType, text }: ExportedFile): Promise<void> {
+async function shareFile({ name, mimeType, bytes }: ExportedFile): Promise<void> {
   const file = new File(Paths.cache, SHARED_FILES_DIRECTORY_NAME, name);
   file.create({ intermediates: true, overwrite: true });
-  await file.write(new TextEncoder().encode(text));
+  await file.write(bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
@@ -73,14 +72,14 @@ async function writeAndVerify(file: File, bytes: Uint8Array): Promise<void> {
   }
 }
 
-async function saveFile({ name, mimeType, text }: ExportedFile): Promise<'saved' | 'cancelled'> {
+async function saveFile({ name, mimeType, bytes }: ExportedFile): Promise<'saved' | 'cancelled'> {
   const directory = await pickDirectory();
   if (!directory) return 'cancelled';
   // Android's document provider numbers a name that is in use. iOS throws instead.
   const fileName = Platform.OS === 'ios' ? findUnusedName(directory, name) : name;
   const file = directory.createFile(fileName, mimeType);
   try {
-    await writeAndVerify(file, new TextEncoder().encode(text));
+    await writeAndVerify(file, bytes);
   } catch (error) {
     // An incomplete file would look like a usable backup.
     tryToDelete(file);

@@ -78,7 +78,7 @@ describe('undoImport', () => {
     const before = buildDatabase({ leads: [buildLead()], sources: [{ id: 'web', name: 'Web' }] });
     const commit = await runImport([BO, EK], before);
 
-    const undone = undoImport(commit)(commit.after, buildContext());
+    const undone = await undoImport(commit)(commit.after, buildContext());
 
     expect(getDataSet(undone)).toEqual(getDataSet(before));
   });
@@ -102,7 +102,7 @@ describe('undoImport', () => {
     const commit = await runImport([BO, EK]);
     const edited = createEdit(findLeadByName(commit.after, 'Bo'))(commit.after, buildContext());
 
-    const undone = undoImport(commit)(edited, buildContext());
+    const undone = await undoImport(commit)(edited, buildContext());
 
     const { leads, notes, sources } = getDataSet(undone);
     expect(leads).toEqual([findLeadByName(edited, 'Bo')]);
@@ -114,7 +114,10 @@ describe('undoImport', () => {
     const commit = await runImport([BO]);
     const mara = buildLead();
 
-    const undone = undoImport(commit)(withRecords(commit.after, { leads: [mara] }), buildContext());
+    const undone = await undoImport(commit)(
+      withRecords(commit.after, { leads: [mara] }),
+      buildContext(),
+    );
 
     expect(getDataSet(undone).leads).toEqual([mara]);
     expect(countImportedLeads(commit, undone)).toBe(0);
@@ -127,6 +130,6 @@ describe('undoImport', () => {
       buildContext(),
     );
 
-    expect(getDataSet(undoImport(commit)(edited, buildContext())).leads).toEqual([]);
+    expect(getDataSet(await undoImport(commit)(edited, buildContext())).leads).toEqual([]);
   });
 });

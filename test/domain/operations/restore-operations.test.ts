@@ -3,8 +3,8 @@ import {
   listRemindersMissingEvents,
   restoreSnapshot,
 } from '@/domain/operations/restore-operations';
-import { parseBackup } from '@/formats/backup/parse-backup';
 import { serializeBackup } from '@/formats/backup/serialize-backup';
+import { parseBackup } from '@test/support/backup-files';
 import { buildContext, buildDatabase, buildLead, buildReminder, NOW } from '@test/support/builders';
 
 const lead = buildLead({ id: '1' });
@@ -47,7 +47,7 @@ describe('a reminder that has the id of a lead', () => {
     const reminders = [buildReminder(owner, { id }), buildReminder(owner, { id: otherId })];
     const restored = applyRestore(buildDatabase({ leads: [owner], reminders }));
 
-    const backup = await parseBackup(await serializeBackup(restored, NOW));
+    const backup = await parseBackup((await serializeBackup(restored, NOW)).join(''));
 
     expect(listRecords(backup.reminders)).toHaveLength(2);
   });

@@ -55,7 +55,7 @@ const exportedLead = fc
 
 type ExportedLead = typeof exportedLead extends fc.Arbitrary<infer Value> ? Value : never;
 
-function exportLeads(exportedLeads: ExportedLead[]) {
+async function exportLeads(exportedLeads: ExportedLead[]) {
   const listLabels = (field: 'source' | 'category') =>
     exportedLeads.flatMap(({ [field]: name }) => (name ? [{ id: name, name }] : []));
   const leads = exportedLeads.map(({ source, category, notes, ...fields }) =>
@@ -65,7 +65,7 @@ function exportLeads(exportedLeads: ExportedLead[]) {
     exported.notes.map((body) => buildNote(leads[index], { body })),
   );
   const labels = { sources: listLabels('source'), categories: listLabels('category') };
-  return serializeCsv(buildDatabase({ leads, notes, ...labels }));
+  return (await serializeCsv(buildDatabase({ leads, notes, ...labels }))).join('');
 }
 
 async function importWithDuplicates(csv: string) {
@@ -108,7 +108,7 @@ test('the notes of an exported lead come back as separate notes', async () => {
   const notes = bodies.map((body) => buildNote(lead, { body }));
 
   const [imported] = await importWithDuplicates(
-    await serializeCsv(buildDatabase({ leads: [lead], notes })),
+    (await serializeCsv(buildDatabase({ leads: [lead], notes }))).join(''),
   );
 
   expect(imported.notes).toEqual(bodies);

@@ -1,6 +1,7 @@
 import { MAX_BYTE_COUNT, MAX_ROW_COUNT } from '@/formats/import/limits';
 import { readImportFile } from '@/formats/import/read-file';
-import { createFile, createWorkbook, inspectContent, readLeads } from '@test/support/import-files';
+import { createWorkbook } from '@dev/sample-data/workbook';
+import { createFile, inspectContent, readLeads } from '@test/support/import-files';
 
 function createList(rowCount: number) {
   return `Name\n${'Mara\n'.repeat(rowCount)}`;
@@ -91,8 +92,14 @@ describe('workbooks', () => {
   test.each([
     ['a date', 46_480, {}, '2027-04-03T08:00:00.000Z'],
     ['a local time', 46_480.604_166_666_664, {}, '2027-04-03T13:30:00.000Z'],
-    ['a format id below 100', 46_480, { dateFormatId: 61 }, '2027-04-03T08:00:00.000Z'],
-    ['the 1904 system', 45_018, { uses1904Dates: true }, '2027-04-03T08:00:00.000Z'],
+    [
+      'a format id below 100',
+      46_480,
+      { dateFormat: { id: 61, code: 'yyyy-mm-dd' } },
+      '2027-04-03T08:00:00.000Z',
+    ],
+    ['the 1904 system', 45_018, { date1904: '1' }, '2027-04-03T08:00:00.000Z'],
+    ['LibreOffice’s 1904 system', 45_018, { date1904: 'true' }, '2027-04-03T08:00:00.000Z'],
   ])('a date cell with %s is read', async (_, dayNumber, options, nextFollowUpAt) => {
     expect(await readCell('Follow-up', { dayNumber }, options)).toMatchObject({ nextFollowUpAt });
   });

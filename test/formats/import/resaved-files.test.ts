@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { createWorkbook, inspectContent } from '@test/support/import-files';
+import { createWorkbook } from '@dev/sample-data/workbook';
+import { inspectContent } from '@test/support/import-files';
 
 const HEADER = ['Name', 'Company', 'Phone', 'Email', 'Status', 'Value', 'Follow-up'];
 const ROWS = [

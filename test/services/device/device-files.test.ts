@@ -11,8 +11,12 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const files = createDeviceFiles();
-const csvFile: ExportedFile = { name: 'leads.csv', mimeType: 'text/csv', text: '\uFEFFé' };
 const CSV_BYTES = [0xef, 0xbb, 0xbf, 0xc3, 0xa9];
+const csvFile: ExportedFile = {
+  name: 'leads.csv',
+  mimeType: 'text/csv',
+  bytes: Uint8Array.from(CSV_BYTES),
+};
 
 /** The picker copies the file into the cache under a random name. Some providers give no size. */
 function setPickedFile(name: string, text: string): void {
@@ -45,12 +49,6 @@ describe('pickFile', () => {
     setPickedFile('backup.json', 'é');
 
     expect(await files.pickFile()).toMatchObject({ name: 'backup.json', byteCount: 2 });
-  });
-
-  test('reads the content as text', async () => {
-    setPickedFile('backup.json', 'é');
-
-    expect(await (await files.pickFile())?.readText()).toBe('é');
   });
 
   test('reads the content as bytes', async () => {

@@ -60,10 +60,6 @@ export class File extends Entry {
     if (!bytes) throw createNativeError('ERR_UNABLE_TO_READ');
     return bytes;
   }
-
-  async text(): Promise<string> {
-    return new TextDecoder('utf-8', { ignoreBOM: !isIos }).decode(await this.bytes());
-  }
 }
 
 export class Directory extends Entry {

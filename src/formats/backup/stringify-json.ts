@@ -1,0 +1,38 @@
+import mapValues from 'lodash/mapValues';
+
+import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
+
+const PLACEHOLDER = '<batch>';
+const QUOTED_PLACEHOLDER = new RegExp(`\\s*"${PLACEHOLDER}"`);
+
+type Batch = readonly object[];
+
+interface JsonDocument {
+  header: object;
+  /** The records of each list in batches, such as the partitions of a collection. */
+  lists: Record<string, readonly Batch[]>;
+}
+
+/** Returns the JSON of `records` without brackets, indented as the items of a top-level field. */
+function stringifyBatch(records: Batch, indentWidth: number): string {
+  const text = JSON.stringify([records], null, indentWidth);
+  return text.slice(text.indexOf('[', 1) + 1, text.lastIndexOf('}') + 1);
+}
+
+/** Returns the JSON of `{ ...header, ...lists }` in consecutive chunks. Runs in time slices. */
+export async function stringifyJson(
+  { header, lists }: JsonDocument,
+  indentWidth: number,
+  onProgress?: ProgressListener,
+): Promise<string[]> {
+  const filledLists = mapValues(lists, (batches) => batches.filter((batch) => batch.length > 0));
+  const placeholders = mapValues(filledLists, (batches) => batches.map(() => PLACEHOLDER));
+  const template = JSON.stringify({ ...header, ...placeholders }, null, indentWidth);
+  const separators = template.split(QUOTED_PLACEHOLDER);
+  const chunks = await mapInTimeSlices(
+    Object.values(filledLists).flat(),
+    (batch, index) => separators[index] + stringifyBatch(batch, indentWidth),
+    onProgress,
+  );
+  return [...chunks, `${separators.at(-1)}\n`];
+}
