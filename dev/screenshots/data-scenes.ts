@@ -70,6 +70,15 @@ export const DATA_SCENES: Scene[] = [
       await pressControl(page, 'Save');
     },
   },
+  {
+    name: 'labels-merge',
+    prepare: async (page) => {
+      await pressInSettings(page, /^Sources/, /^Rename LinkedIn/);
+      await page.locator('input:focus').waitFor();
+      await fillField(page, 'Name', 'Website');
+      await pressControl(page, 'Save');
+    },
+  },
   createSettingsScene('currency', /^Currency/),
   {
     name: 'currency-no-matches',

@@ -8,9 +8,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField, type TextFieldHandle } from '@/components/ui/text-field';
 import type { Label, LabelCollectionName } from '@/domain/label';
 import { createLabelFormSchema, type LabelFormValues } from '@/domain/label-form';
-import { addLabel, renameLabel } from '@/domain/operations/label-operations';
+import { useSaveLabel } from '@/hooks/settings/use-save-label';
 import { useAppState } from '@/hooks/use-app-state';
-import { useCommit } from '@/hooks/use-commit';
 
 import { LABEL_TEXTS } from './label-texts';
 
@@ -22,21 +21,19 @@ interface LabelSheetProps {
 
 export function LabelSheet({ collectionName, label }: LabelSheetProps): ReactNode {
   const labels = useAppState((state) => state.database[collectionName]);
-  const commit = useCommit();
+  const saveLabel = useSaveLabel(collectionName);
   const { close } = useOverlay();
   const initialName = label?.name ?? '';
   const { control, handleSubmit } = useForm<LabelFormValues>({
     defaultValues: { name: initialName },
-    resolver: zodResolver(createLabelFormSchema(labels.filter(({ id }) => id !== label?.id))),
+    // A rename accepts an existing name, which offers a merge.
+    resolver: zodResolver(createLabelFormSchema(label ? [] : labels)),
   });
   const { field, fieldState } = useController({ control, name: 'name' });
   const inputRef = useRef<TextFieldHandle>(null);
 
-  const saveLabel = handleSubmit(async ({ name }) => {
-    const operation = label
-      ? renameLabel(collectionName, label.id, name)
-      : addLabel(collectionName, name);
-    if (await commit(operation)) close();
+  const submitForm = handleSubmit(async ({ name }) => {
+    if (await saveLabel(label, name)) close();
   });
 
   return (
@@ -44,7 +41,7 @@ export function LabelSheet({ collectionName, label }: LabelSheetProps): ReactNod
       title={`${label ? 'Rename' : 'New'} ${LABEL_TEXTS[collectionName].singular}`}
       hasUnsavedText={field.value !== initialName}
       onOpen={() => inputRef.current?.focus()}
-      footer={<Button label="Save" onPress={saveLabel} />}
+      footer={<Button label="Save" onPress={submitForm} />}
     >
       <TextField
         ref={inputRef}
@@ -55,7 +52,7 @@ export function LabelSheet({ collectionName, label }: LabelSheetProps): ReactNod
         returnKeyType="done"
         submitBehavior="submit"
         onChangeText={field.onChange}
-        onSubmitEditing={() => void saveLabel()}
+        onSubmitEditing={() => void submitForm()}
       />
     </Sheet>
   );
