@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getFileText } from '@test/support/backup-files';
 import { buildLead, buildReminder } from '@test/support/builders';
 import { openLeadDetail } from '@test/support/reminder-screens';
 import { renderApp } from '@test/support/render-app';
@@ -47,7 +48,6 @@ test('the error screen creates a backup', async () => {
   await app.press('Create backup');
   await app.press(/^Save to a folder/);
 
-  expect(app.services.files.savedFiles).toMatchObject([
-    { name: 'leadline-backup-2027-01-14-1000.json' },
-  ]);
+  const backup = JSON.parse(getFileText(app.services.files.savedFiles[0]));
+  expect(backup.leads).toMatchObject([{ firstName: 'Mara' }]);
 });

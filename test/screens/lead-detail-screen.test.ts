@@ -48,6 +48,14 @@ describe('the status stepper', () => {
     reminders: [buildReminder(lead)],
   };
 
+  test('plays a haptic confirmation', async () => {
+    const app = await openLeadWith();
+
+    await app.press('Contacted', 'radio');
+
+    expect(app.services.haptics.confirmationCount).toBe(1);
+  });
+
   test.each([
     ['Cancel reminders', 'converted', 0, undefined],
     ['Keep reminders', 'converted', 1, '2027-01-20T09:00:00.000Z'],

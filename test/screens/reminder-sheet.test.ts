@@ -118,6 +118,15 @@ describe('Add to calendar', () => {
     expect(app.services.calendar.promptCount).toBe(0);
   });
 
+  test('is turned on by a press on its label', async () => {
+    const app = await openSheet();
+
+    await app.user.press(screen.getByText('Add to calendar', { includeHiddenElements: true }));
+    await app.press('Save reminder');
+
+    expect(app.services.calendar.events.size).toBe(1);
+  });
+
   test('places a follow-up in the calendar', async () => {
     const app = await openSheet(/^Follow-up, Wed 20 Jan/, { leads: [leadWithFollowUp] });
 

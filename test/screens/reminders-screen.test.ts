@@ -78,6 +78,14 @@ describe('row actions', () => {
     expect(screen.getByText('Fri 22 Jan, 09:00')).toBeOnTheScreen();
   });
 
+  test('done plays a haptic confirmation', async () => {
+    const app = await openReminders([buildReminder(mara)]);
+
+    await app.press('Mark Mara done');
+
+    expect(app.services.haptics.confirmationCount).toBe(1);
+  });
+
   test('a double tap on done completes one occurrence', async () => {
     const app = await openReminders([buildReminder(mara, { repeat: 'weekly' })]);
 

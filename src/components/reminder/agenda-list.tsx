@@ -68,7 +68,7 @@ export function AgendaList({ sections }: { sections: AgendaSections }): ReactNod
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+      keyExtractor={(row) => (typeof row === 'string' ? `section:${row}` : `item:${row.id}`)}
       getItemType={(row) => typeof row}
       ListHeaderComponent={<AlertsBanner />}
       maintainVisibleContentPosition={{ disabled: true }}

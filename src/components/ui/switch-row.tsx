@@ -5,6 +5,7 @@ import { useTheme } from '@/theme/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface SwitchRowProps {
   label: string;
@@ -16,11 +17,19 @@ interface SwitchRowProps {
 export function SwitchRow({ label, icon, value, onChange }: SwitchRowProps): ReactNode {
   const { tw, colors } = useTheme();
   return (
-    <View style={tw`min-h-11 flex-row items-center gap-2.5`}>
-      {icon && <Icon name={icon} color="primary" />}
-      <Text aria-hidden variant="bodyMedium" style={tw`flex-1`}>
-        {label}
-      </Text>
+    <View style={tw`flex-row items-center gap-2.5`}>
+      {/* Extends the touch target to the whole row. Screen readers use the switch itself. */}
+      <Touchable
+        aria-hidden
+        label={label}
+        onPress={() => onChange(!value)}
+        style={tw`min-h-11 flex-1 flex-row items-center gap-2.5`}
+      >
+        {icon && <Icon name={icon} color="primary" />}
+        <Text variant="bodyMedium" style={tw`flex-1`}>
+          {label}
+        </Text>
+      </Touchable>
       <Switch
         // Unlike `View`, `Switch` does not translate `aria-label` for the phone.
         accessibilityLabel={label}
@@ -30,7 +39,6 @@ export function SwitchRow({ label, icon, value, onChange }: SwitchRowProps): Rea
         onValueChange={onChange}
         trackColor={{ true: colors.primary, false: colors.inputBorder }}
         thumbColor={colors.switchThumb}
-        hitSlop={8}
       />
     </View>
   );
