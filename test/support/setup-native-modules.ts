@@ -1,6 +1,8 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
+import { setTimeout } from 'node:timers/promises';
+
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -17,6 +19,9 @@ jest.mock('react-native-worklets', () => ({
 }));
 
 setUpTests();
+
+// Importing Reanimated starts a 0 ms timer, which would outlive a test file that awaits no timer.
+beforeAll(() => setTimeout(0));
 
 // @gorhom/bottom-sheet passes dependency arrays meant for the web, and looks up native view
 // handles, which the test renderer does not have.
