@@ -103,6 +103,22 @@ test('other properties and malformed lines go into a note', async () => {
   expect(lead.notes).toEqual(['Address (work): 1 High St, Leeds\nOther: likes tea']);
 });
 
+test('a quoted parameter may hold a list and a colon', async () => {
+  const lead = await readCard('4.0', 'FN:Bo', 'ADR;LABEL="To: Bo";TYPE="postal,work":;;1 High St');
+
+  expect(lead.notes).toEqual(['Address (work): 1 High St']);
+});
+
+test('an escaped separator stays in its component', async () => {
+  const lead = await readCard('3.0', 'FN:Bo', 'ORG:Oak\\; Ash\\\\;Sales');
+
+  expect(lead).toMatchObject({ company: 'Oak; Ash\\', notes: ['Department: Sales'] });
+});
+
+test('a compact birthday gets hyphens', async () => {
+  expect((await readCard('4.0', 'FN:Bo', 'BDAY:19800322')).notes).toEqual(['Birthday: 1980-03-22']);
+});
+
 test('a photo is left out', async () => {
   const lead = await readCard(
     '2.1',
@@ -113,6 +129,12 @@ test('a photo is left out', async () => {
   );
 
   expect(lead.notes).toEqual([]);
+});
+
+test('a folded line is joined across CR CR LF line ends', async () => {
+  const file = createCard('3.0', 'FN:Bo', 'NOTE:Fri', ' days').replaceAll('\r', '\r\r');
+
+  expect(await readLeads(file)).toMatchObject([{ notes: ['Fridays'] }]);
 });
 
 test('a problem gives the position of its card', async () => {

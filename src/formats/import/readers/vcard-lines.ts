@@ -5,6 +5,8 @@ const CHARSET_PARAMETER = /;CHARSET=([\w-]+)/i;
 const ENCODING_PARAMETERS = /;(?:CHARSET=[\w-]+|(?:ENCODING=)?QUOTED-PRINTABLE)/gi;
 /** The 2.1 form `;CELL`, which later versions write as `;TYPE=CELL`. */
 const BARE_PARAMETER = /;([\w-]+)(?=;|$)/g;
+/** A file whose line ends were converted twice, to CR CR LF, has two line breaks in each fold. */
+const LINE_FOLD = /\n\n?[ \t]/g;
 
 /** Joins the lines of each quoted-printable value, which continue after a trailing "=". */
 function joinSoftLineBreaks(lines: readonly string[]): string[] {
@@ -43,12 +45,12 @@ function upgradeLine(line: string, isVersion21: boolean): string {
   return `${head.replace(ENCODING_PARAMETERS, '').replace(BARE_PARAMETER, ';TYPE=$1')}:${escapedValue}`;
 }
 
-/** Returns the unfolded lines of one card, in the syntax that ical.js parses. */
+/** Returns the unfolded lines of one card, in the syntax of vCard 3.0 or 4.0. */
 export function listContentLines(card: string): string[] {
   const isVersion21 = /^VERSION:\s*2\.1/im.test(card);
   return joinSoftLineBreaks(card.split('\n'))
     .join('\n')
-    .replace(/\n[ \t]/g, '')
+    .replace(LINE_FOLD, '')
     .split('\n')
     .filter((line) => line.trim() !== '')
     .map((line) => upgradeLine(line, isVersion21));

@@ -1,13 +1,20 @@
-import ICAL from 'ical.js';
-import castArray from 'lodash/castArray';
+/** Captures the name, parameters and value of a line such as `item1.TEL;TYPE="work,fax":123`. */
+const CONTENT_LINE = /^(?:[\w-]+\.)?([^;:]+)(;[^:"]*(?:"[^"]*"[^:"]*)*)?:(.*)$/s;
+const TYPE_PARAMETER = /;type=([^;]*)/g;
+const PREFERRED_PARAMETER = /;pref=1(?:;|$)/;
+/** Apple's and Google's files also escape a colon. */
+const ESCAPE_OR_SEPARATOR = /\\[\\;:,n]|[;,]/gi;
+const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 
-type JCardValue = string | number | boolean | JCardValue[];
-type JCardProperty = [
-  name: string,
-  parameters: { type?: string | string[]; pref?: string },
-  valueType: string,
-  ...values: JCardValue[],
-];
+const SEPARATORS = new Map([
+  ['n', ';'],
+  ['adr', ';'],
+  ['org', ';'],
+  ['gender', ';'],
+  ['categories', ','],
+  ['nickname', ','],
+]);
+const DATE_PROPERTIES = ['bday', 'anniversary'];
 
 export interface VcardProperty {
   /** In lower case. Empty for a line that is not a property. */
@@ -18,26 +25,34 @@ export interface VcardProperty {
   values: string[];
 }
 
-/** ical.js leaves these escapes in place, although Apple's and Google's files use them. */
-function formatValue(value: JCardValue): string {
-  return castArray(value)
-    .join(', ')
-    .replace(/\\([;:,])/g, '$1')
-    .trim();
+/** `parameters` must be in lower case. */
+function listTypes(parameters: string): string[] {
+  const types = [...parameters.matchAll(TYPE_PARAMETER)].flatMap(([, list = '']) =>
+    list.replaceAll('"', '').split(','),
+  );
+  return PREFERRED_PARAMETER.test(parameters) ? [...types, 'pref'] : types;
 }
 
-/** Parses with the 4.0 rules, which also read 3.0 and convert the fewest values. */
+/** Resolves the escapes of `value`, and splits it at each unescaped `separator`. */
+function splitValue(value: string, separator: string | undefined): string[] {
+  const text = value.replace(ESCAPE_OR_SEPARATOR, (match) => {
+    if (match === separator) return '\0';
+    return match.toLowerCase() === '\\n' ? '\n' : match.slice(-1);
+  });
+  return text.split('\0').map((part) => part.trim());
+}
+
+/** Parses one unfolded line of vCard 3.0 or 4.0. */
 export function parseProperty(line: string): VcardProperty {
-  try {
-    const designSet = ICAL.design.getDesignSet('vcard');
-    const [name, parameters, , ...values] = ICAL.parse.property(line, designSet) as JCardProperty;
-    const types = castArray(parameters.type ?? []).map((type) => type.toLowerCase());
-    return {
-      name,
-      types: parameters.pref === '1' ? [...types, 'pref'] : types,
-      values: values.flatMap((value) => castArray(value).map(formatValue)),
-    };
-  } catch {
-    return { name: '', types: [], values: [line.trim()] };
-  }
+  const [, rawName, parameters = '', rawValue = ''] = CONTENT_LINE.exec(line) ?? [];
+  if (!rawName) return { name: '', types: [], values: [line.trim()] };
+  const name = rawName.toLowerCase();
+  const value = DATE_PROPERTIES.includes(name)
+    ? rawValue.replace(COMPACT_DATE, '$1-$2-$3')
+    : rawValue;
+  return {
+    name,
+    types: listTypes(parameters.toLowerCase()),
+    values: splitValue(value, SEPARATORS.get(name)),
+  };
 }
