@@ -18,6 +18,7 @@ const PLATFORM_MODULES = {
 const WHOLE_LIBRARIES = [
   { name: 'lodash', message: 'Import lodash/<function>: Metro bundles the whole index.' },
   { name: 'date-fns', message: 'Import date-fns/<function>: Metro bundles the whole index.' },
+  { name: 'zod', message: 'Import zod/mini: the full API adds 0.2 MB to the bundle.' },
 ];
 const RAW_PRIMITIVES = {
   name: 'react-native',

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { findLabelByName, MAX_LABEL_NAME_LENGTH, type Label } from './label';
 import { cleanText } from './text';
@@ -7,16 +7,19 @@ export interface LabelFormValues {
   name: string;
 }
 
-/** `otherLabels` excludes the label that the form renames. */
+/** The schema refuses the names of `reservedLabels`. */
 export function createLabelFormSchema(
-  otherLabels: readonly Label[],
-): z.ZodType<LabelFormValues, LabelFormValues> {
+  reservedLabels: readonly Label[],
+): z.ZodMiniType<LabelFormValues, LabelFormValues> {
   return z.object({
-    name: z
-      .string()
-      .overwrite(cleanText)
-      .min(1, 'Enter a name')
-      .max(MAX_LABEL_NAME_LENGTH, `Use ${MAX_LABEL_NAME_LENGTH} characters or fewer`)
-      .refine((name) => !findLabelByName(otherLabels, name), 'You already have one with this name'),
+    name: z.string().check(
+      z.overwrite(cleanText),
+      z.minLength(1, 'Enter a name'),
+      z.maxLength(MAX_LABEL_NAME_LENGTH, `Use ${MAX_LABEL_NAME_LENGTH} characters or fewer`),
+      z.refine(
+        (name) => !findLabelByName(reservedLabels, name),
+        'You already have one with this name',
+      ),
+    ),
   });
 }

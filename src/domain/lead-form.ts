@@ -1,5 +1,5 @@
 import pickBy from 'lodash/pickBy';
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import type { Database } from './database';
 import { getLabelName, MAX_LABEL_NAME_LENGTH } from './label';
@@ -57,57 +57,67 @@ export function getLeadFormValues(
   };
 }
 
-function convertEmptyToUndefined(text: string): string | undefined {
-  return text === '' ? undefined : text;
+type TextSchema = z.ZodMiniType<string, string>;
+
+/** Outputs undefined for an empty string. */
+function createOptionalSchema(schema: TextSchema): z.ZodMiniType<string | undefined, string> {
+  return z.pipe(
+    schema,
+    z.transform((text) => text || undefined),
+  );
 }
 
-function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(cleanText)
-    .superRefine((text, context) => {
+function createTextSchema(maxLength: number): TextSchema {
+  return z.string().check(
+    z.overwrite(cleanText),
+    z.superRefine((text, context) => {
       const lengthError = getLengthError(text, maxLength);
       if (lengthError) context.addIssue(lengthError);
-    });
+    }),
+  );
 }
 
-function createAmountSchema(separator: DecimalSeparator): z.ZodType<number | undefined, string> {
-  return z
-    .string()
-    .overwrite(cleanText)
-    .transform((text, context) => {
-      if (text === '') return undefined;
-      const amount = parseTypedAmount(text, separator);
-      if (amount === undefined) {
-        const example = formatTypedAmount(1250.5, separator);
-        context.addIssue(
-          text.startsWith('-') ? 'Enter 0 or more' : `Enter a number like ${example}`,
-        );
-      } else if (!isValidEstimatedValue(amount)) {
-        context.addIssue(`Enter ${formatTypedAmount(MAX_ESTIMATED_VALUE, separator)} or less`);
-      }
-      return amount;
-    });
+function getAmountError(text: string, separator: DecimalSeparator): string | undefined {
+  const amount = parseTypedAmount(text, separator);
+  if (amount === undefined) {
+    const example = formatTypedAmount(1250.5, separator);
+    return text.startsWith('-') ? 'Enter 0 or more' : `Enter a number like ${example}`;
+  }
+  if (isValidEstimatedValue(amount)) return undefined;
+  return `Enter ${formatTypedAmount(MAX_ESTIMATED_VALUE, separator)} or less`;
+}
+
+function createAmountSchema(
+  separator: DecimalSeparator,
+): z.ZodMiniType<number | undefined, string> {
+  const textSchema = z.string().check(
+    z.overwrite(cleanText),
+    z.superRefine((text, context) => {
+      const amountError = text && getAmountError(text, separator);
+      if (amountError) context.addIssue(amountError);
+    }),
+  );
+  return z.pipe(
+    textSchema,
+    z.transform((text) => parseTypedAmount(text, separator)),
+  );
 }
 
 const nameSchema = createTextSchema(MAX_NAME_LENGTH);
-export const labelNameSchema =
-  createTextSchema(MAX_LABEL_NAME_LENGTH).transform(convertEmptyToUndefined);
+export const labelNameSchema = createOptionalSchema(createTextSchema(MAX_LABEL_NAME_LENGTH));
 
-const phoneSchema = z
-  .string()
-  .overwrite(cleanPhone)
-  .refine(
+const phoneSchema = z.string().check(
+  z.overwrite(cleanPhone),
+  z.refine(
     (text) => !text || isValidPhone(text),
     'Enter 5 to 20 digits, with only spaces and + ( ) -',
-  )
-  .transform(convertEmptyToUndefined);
+  ),
+);
 
-const emailSchema = z
-  .string()
-  .overwrite(cleanText)
-  .refine((text) => !text || isValidEmail(text), 'Enter an email like name@company.com')
-  .transform(convertEmptyToUndefined);
+const emailSchema = z.string().check(
+  z.overwrite(cleanText),
+  z.refine((text) => !text || isValidEmail(text), 'Enter an email like name@company.com'),
+);
 
 /**
  * Validates and outputs only the values that differ from `initialValues`, so that a save never
@@ -116,30 +126,30 @@ const emailSchema = z
 export function createLeadFormSchema(
   initialValues: LeadFormValues,
   decimalSeparator: DecimalSeparator,
-): z.ZodType<LeadChanges, LeadFormValues> {
+): z.ZodMiniType<LeadChanges, LeadFormValues> {
   const pickChangedValues = (values: LeadFormValues): Partial<LeadFormValues> =>
     pickBy(values, (value, name) => value !== initialValues[name as keyof LeadFormValues]);
 
-  const changesSchema = z
-    .object({
-      firstName: nameSchema,
-      lastName: nameSchema.transform(convertEmptyToUndefined),
-      company: nameSchema.transform(convertEmptyToUndefined),
-      phone: phoneSchema,
-      email: emailSchema,
-      priority: z.enum(PRIORITIES),
-      status: z.enum(LEAD_STATUSES),
-      estimatedValue: createAmountSchema(decimalSeparator),
-      sourceName: labelNameSchema,
-      categoryName: labelNameSchema,
-      nextFollowUpAt: z.string().transform(convertEmptyToUndefined),
-    })
-    .partial()
-    .refine((changes) => hasRequiredName({ ...initialValues, ...changes }), {
+  const fieldsSchema = z.object({
+    firstName: nameSchema,
+    lastName: createOptionalSchema(nameSchema),
+    company: createOptionalSchema(nameSchema),
+    phone: createOptionalSchema(phoneSchema),
+    email: createOptionalSchema(emailSchema),
+    priority: z.enum(PRIORITIES),
+    status: z.enum(LEAD_STATUSES),
+    estimatedValue: createAmountSchema(decimalSeparator),
+    sourceName: labelNameSchema,
+    categoryName: labelNameSchema,
+    nextFollowUpAt: createOptionalSchema(z.string()),
+  });
+  const changesSchema = z.partial(fieldsSchema).check(
+    z.refine((changes) => hasRequiredName({ ...initialValues, ...changes }), {
       path: ['firstName'],
       error: 'Enter a first name or a company',
       // By default, zod skips this check while another field has an error.
       when: () => true,
-    });
-  return z.preprocess(pickChangedValues, changesSchema);
+    }),
+  );
+  return z.pipe(z.transform(pickChangedValues), changesSchema);
 }

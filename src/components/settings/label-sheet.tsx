@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -8,6 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField, type TextFieldHandle } from '@/components/ui/text-field';
 import type { Label, LabelCollectionName } from '@/domain/label';
 import { createLabelFormSchema, type LabelFormValues } from '@/domain/label-form';
+import { createFormResolver } from '@/hooks/form-resolver';
 import { useSaveLabel } from '@/hooks/settings/use-save-label';
 import { useAppState } from '@/hooks/use-app-state';
 
@@ -27,7 +27,7 @@ export function LabelSheet({ collectionName, label }: LabelSheetProps): ReactNod
   const { control, handleSubmit } = useForm<LabelFormValues>({
     defaultValues: { name: initialName },
     // A rename accepts an existing name, which offers a merge.
-    resolver: zodResolver(createLabelFormSchema(label ? [] : labels)),
+    resolver: createFormResolver(createLabelFormSchema(label ? [] : labels)),
   });
   const { field, fieldState } = useController({ control, name: 'name' });
   const inputRef = useRef<TextFieldHandle>(null);

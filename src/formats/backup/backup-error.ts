@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/mini';
 
 import { formatCount } from '@/domain/count-format';
 import { quoteValue } from '@/formats/quote';
@@ -64,7 +64,7 @@ export function describeRecord(listName: ListName, index: number): string {
 }
 
 /** Describes the first issue of `error`, which must come from a parse with `reportInput`. */
-export function describeSchemaError(subject: string, error: z.ZodError): string {
+export function describeSchemaError(subject: string, error: z.core.$ZodError): string {
   const [issue] = error.issues;
   const key = issue?.path[0]?.toString();
   if (!issue || key === undefined) return `${subject} is damaged.`;

@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import {
   ACTIVITY_KINDS,
@@ -38,77 +38,72 @@ function normalizeTimestamp(timestamp: string): string {
 }
 
 /** Requires a schema for each optional field too, since a restore drops the fields that it lacks. */
-type Shape<T> = Record<keyof T, z.ZodType>;
+type Shape<T> = Record<keyof T, z.ZodMiniType>;
 
-const id = z.string().max(MAX_ID_LENGTH);
-const text = z.string().max(MAX_TEXT_LENGTH);
+const id = z.string().check(z.maxLength(MAX_ID_LENGTH));
+const text = z.string().check(z.maxLength(MAX_TEXT_LENGTH));
 const timestamp = z
   .string()
-  .overwrite(normalizeTimestamp)
-  .check(z.iso.datetime({ precision: 3 }));
+  .check(z.overwrite(normalizeTimestamp), z.iso.datetime({ precision: 3 }));
 const status = z.enum(LEAD_STATUSES);
-const offsetMin = z.int().min(0).max(MAX_OFFSET_MIN);
+const offsetMin = z.int().check(z.gte(0), z.lte(MAX_OFFSET_MIN));
 
-const leadSchema: z.ZodType<Lead> = z.object({
+const leadSchema: z.ZodMiniType<Lead> = z.object({
   id,
-  firstName: text.default(''),
-  lastName: text.optional(),
-  company: text.optional(),
-  phone: text.optional(),
-  email: text.optional(),
-  sourceId: id.optional(),
-  categoryId: id.optional(),
+  firstName: z._default(text, ''),
+  lastName: z.optional(text),
+  company: z.optional(text),
+  phone: z.optional(text),
+  email: z.optional(text),
+  sourceId: z.optional(id),
+  categoryId: z.optional(id),
   priority: z.enum(PRIORITIES),
   status,
-  estimatedValue: z.number().min(0).max(MAX_ESTIMATED_VALUE).optional(),
-  nextFollowUpAt: timestamp.optional(),
+  estimatedValue: z.optional(z.number().check(z.gte(0), z.lte(MAX_ESTIMATED_VALUE))),
+  nextFollowUpAt: z.optional(timestamp),
   createdAt: timestamp,
   updatedAt: timestamp,
   statusChangedAt: timestamp,
 } satisfies Shape<Lead>);
 
-const noteSchema: z.ZodType<Note> = z.object({
+const noteSchema: z.ZodMiniType<Note> = z.object({
   id,
   leadId: id,
-  body: z.string().max(MAX_NOTE_LENGTH),
+  body: z.string().check(z.maxLength(MAX_NOTE_LENGTH)),
   createdAt: timestamp,
   updatedAt: timestamp,
 } satisfies Shape<Note>);
 
-const reminderSchema: z.ZodType<Reminder> = z.object({
+const reminderSchema: z.ZodMiniType<Reminder> = z.object({
   id,
   leadId: id,
   type: z.enum(REMINDER_TYPES),
   dueAt: timestamp,
   offsetMin,
   repeat: z.enum(REPEATS),
-  message: text.optional(),
+  message: z.optional(text),
   done: z.boolean(),
-  snoozedUntil: timestamp.optional(),
-  seriesMinuteOfDay: z
-    .int()
-    .min(0)
-    .max(MINUTES_PER_DAY - 1)
-    .optional(),
+  snoozedUntil: z.optional(timestamp),
+  seriesMinuteOfDay: z.optional(z.int().check(z.gte(0), z.lt(MINUTES_PER_DAY))),
   // Never stored: it only tells a restore that the reminder had an event.
-  calendarEventId: z.string().optional(),
+  calendarEventId: z.optional(z.string()),
 } satisfies Shape<Omit<Reminder, 'notificationId'>>);
 
-const activitySchema: z.ZodType<Activity> = z.object({
+const activitySchema: z.ZodMiniType<Activity> = z.object({
   id,
   leadId: id,
   kind: z.enum(ACTIVITY_KINDS),
-  detail: z.string().max(MAX_DETAIL_LENGTH).default(''),
+  detail: z._default(z.string().check(z.maxLength(MAX_DETAIL_LENGTH)), ''),
   at: timestamp,
-  fromStatus: status.optional(),
-  toStatus: status.optional(),
-  channel: z.enum(CONTACT_CHANNELS).optional(),
-  outcome: z.enum(CONTACT_OUTCOMES).optional(),
+  fromStatus: z.optional(status),
+  toStatus: z.optional(status),
+  channel: z.optional(z.enum(CONTACT_CHANNELS)),
+  outcome: z.optional(z.enum(CONTACT_OUTCOMES)),
 } satisfies Shape<Activity>);
 
-const labelSchema: z.ZodType<Label> = z.object({
+const labelSchema: z.ZodMiniType<Label> = z.object({
   id,
-  name: z.string().max(MAX_LABEL_NAME_LENGTH).regex(/\S/),
+  name: z.string().check(z.maxLength(MAX_LABEL_NAME_LENGTH), z.regex(/\S/)),
 } satisfies Shape<Label>);
 
 export const RECORD_SCHEMAS = {
@@ -122,18 +117,14 @@ export const RECORD_SCHEMAS = {
 export type ListName = keyof typeof RECORD_SCHEMAS;
 
 export const settingsSchema = z.object({
-  currency: z
-    .string()
-    .regex(/^[a-z]{3}$/i)
-    .toUpperCase()
-    .optional(),
-  defaultOffsetMin: offsetMin.optional(),
-  appearance: z.enum(APPEARANCES).optional(),
+  currency: z.optional(z.string().check(z.regex(/^[a-z]{3}$/i), z.toUpperCase())),
+  defaultOffsetMin: z.optional(offsetMin),
+  appearance: z.optional(z.enum(APPEARANCES)),
 });
 
 // Every version of the format has these two fields.
 export const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID) });
-export const versionSchema = z.object({ schemaVersion: z.int().min(1) });
+export const versionSchema = z.object({ schemaVersion: z.int().check(z.gte(1)) });
 
 // The records are validated one by one afterwards, in time slices.
 const list = z.custom<unknown[]>(Array.isArray);

@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import omitBy from 'lodash/omitBy';
 import sumBy from 'lodash/sumBy';
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import {
   appendCollections,
@@ -30,7 +30,11 @@ function isBlank(value: unknown): boolean {
 }
 
 /** Parses the object `value`, in which null and empty fields count as absent. */
-export function parseFields<T>(schema: z.ZodType<T>, value: unknown, getSubject: () => string): T {
+export function parseFields<T>(
+  schema: z.ZodMiniType<T>,
+  value: unknown,
+  getSubject: () => string,
+): T {
   const hasBlankField =
     typeof value === 'object' && value !== null && Object.values(value).some(isBlank);
   const result = schema.safeParse(hasBlankField ? omitBy(value, isBlank) : value, {
@@ -77,7 +81,7 @@ function createOwnerCheck(leads: Collection<Lead>): RecordCheck<Required<LeadRec
 /** Returns a function that validates the values of one list. Call it on each value in order. */
 function createRecordReader<T extends { id: string }>(
   listName: ListName,
-  schema: z.ZodType<T>,
+  schema: z.ZodMiniType<T>,
   check: RecordCheck<T>,
 ): (value: unknown) => T {
   // Compiling halves the validation time where there is no JIT.
@@ -110,7 +114,7 @@ export async function readRecords(
 
   const readCollection = async <T extends LeadRecord>(
     listName: ListName,
-    schema: z.ZodType<T>,
+    schema: z.ZodMiniType<T>,
     check: RecordCheck<NoInfer<T>>,
   ): Promise<Collection<T>> => {
     const readRecord = createRecordReader(listName, schema, check);

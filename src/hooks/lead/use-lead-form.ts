@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 
@@ -12,6 +11,7 @@ import {
   type LeadFormValues,
 } from '@/domain/lead-form';
 import { saveLead } from '@/domain/operations/lead-operations';
+import { createFormResolver } from '@/hooks/form-resolver';
 import { useAppState, useDatabase } from '@/hooks/use-app-state';
 import { useCommit } from '@/hooks/use-commit';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -69,7 +69,7 @@ export function useLeadForm(lead: Lead | undefined): LeadFormController {
   const form = useForm({
     defaultValues: initialValues,
     mode: 'onTouched',
-    resolver: zodResolver(createLeadFormSchema(initialValues, decimalSeparator)),
+    resolver: createFormResolver(createLeadFormSchema(initialValues, decimalSeparator)),
   });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
 

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import type { NotificationRequest, NotificationResponse } from '@/services/notifications';
 
@@ -9,12 +9,13 @@ import { CATEGORY_ID, CHANNEL_ID } from './notification-registration';
  * The payload repeats `fireTime`, because iOS lists a date trigger as a relative interval. An
  * invalid payload reads as a request that matches no agenda item, so synchronization cancels it.
  */
-const payloadSchema = z
-  .object({
+const payloadSchema = z.catch(
+  z.object({
     fireTime: z.number(),
-    occurrence: z.object({ id: z.string(), leadId: z.string(), dueTime: z.number() }).optional(),
-  })
-  .catch({ fireTime: 0 });
+    occurrence: z.optional(z.object({ id: z.string(), leadId: z.string(), dueTime: z.number() })),
+  }),
+  { fireTime: 0 },
+);
 
 export function toNativeRequest(
   request: NotificationRequest,

@@ -5,10 +5,10 @@ import {
   countByBucket,
   listMonths,
   listWeeks,
-  toTimestamp,
   type TimeBucket,
   type Weekday,
 } from '@/domain/figures/time-buckets';
+import { toTimestamp } from '@/domain/timestamp';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
