@@ -10,6 +10,8 @@ export interface DateFormatter {
   formatTime(time: number): string;
   /** "Fri 15 Jan", with the year if it differs from that of `now`. */
   formatDate(time: number, now: number): string;
+  /** "15 Jan 2027" */
+  formatDateWithYear(time: number): string;
   /** "Today", "Tomorrow", "Yesterday", or as `formatDate`. */
   formatDay(time: number, now: number): string;
   /** "Today 11:00" or "Fri 15 Jan, 09:00" */
@@ -42,15 +44,16 @@ export const getDateFormatter = memoizeByReference((locale: DeviceLocale): DateF
       : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
   );
   const formatWithWeekday = createFormat({ weekday: 'short', day: 'numeric', month: 'short' });
-  const formatWithYear = createFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const formatDateWithYear = createFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatDate = (time: number, now: number): string =>
-    isSameYear(time, now) ? formatWithWeekday(time) : formatWithYear(time);
+    isSameYear(time, now) ? formatWithWeekday(time) : formatDateWithYear(time);
   const getRelativeDayName = (time: number, now: number): string | undefined =>
     RELATIVE_DAY_NAMES[differenceInCalendarDays(time, now)];
 
   return {
     formatTime,
     formatDate,
+    formatDateWithYear,
     formatDay: (time, now) => getRelativeDayName(time, now) ?? formatDate(time, now),
     formatDayAndTime: (time, now) =>
       `${getRelativeDayName(time, now) ?? `${formatDate(time, now)},`} ${formatTime(time)}`,

@@ -19,7 +19,8 @@ export function SnoozeSheet({ item }: { item: AgendaItem }): ReactNode {
   const { close } = useOverlay();
   const openOverlay = useOpenOverlay();
   const { snoozeOccurrence, deleteAgendaItem } = useAgendaActions();
-  const subtitle = describeItem(item) + (isRepeating(item.reminder) ? ' · this time only' : '');
+  const subtitle =
+    describeItem(item) + (isRepeating(item.reminder) ? ' · repeats resume afterwards' : '');
 
   function editItem(): void {
     close();

@@ -54,7 +54,7 @@ function DateTimeBox({
 export function DateTimeBoxes(props: DateTimeProps): ReactNode {
   const { tw } = useTheme();
   return (
-    <View style={tw`flex-row flex-wrap gap-x-3 gap-y-2`}>
+    <View style={tw`mt-1 flex-row flex-wrap gap-x-3 gap-y-2`}>
       <DateTimeBox mode="date" {...props} />
       <DateTimeBox mode="time" {...props} />
     </View>

@@ -38,7 +38,7 @@ function ToastCard({ type, text1, props: { detail, action } }: ToastParameters):
   return (
     <View
       style={[
-        tw`mx-4 min-h-13 flex-row items-center gap-2.5 self-stretch rounded-2xl bg-tab-bar-surface px-4`,
+        tw`mx-4 min-h-13 flex-row items-center gap-2.5 self-stretch rounded-2xl border border-toast-border bg-tab-bar-surface px-4`,
         { marginBottom, boxShadow: `0 4px 16px ${colors.shadow}` },
       ]}
     >

@@ -1,5 +1,6 @@
 import { getYear } from 'date-fns/getYear';
 import { isFirstDayOfMonth } from 'date-fns/isFirstDayOfMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import type { DateFormatter } from '@/domain/date-formatter';
 
@@ -20,8 +21,11 @@ function formatMonthAndYear(time: number, formatter: DateFormatter): string {
 }
 
 function formatRange(bucket: TimeBucket, formatter: DateFormatter, now: number): string {
-  const firstDay = formatter.formatDate(bucket.startTime, now);
-  const lastDay = formatter.formatDate(bucket.endTime - 1, now);
+  const formatDay = (time: number): string =>
+    isSameYear(bucket.startTime, now)
+      ? formatter.formatDate(time, now)
+      : formatter.formatDateWithYear(time);
+  const [firstDay, lastDay] = [formatDay(bucket.startTime), formatDay(bucket.endTime - 1)];
   return firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`;
 }
 

@@ -20,6 +20,10 @@ test('names a partial week of one day by that day', () => {
   expect(describeFirstWeek('2027-01-10').name).toBe('Sun 10 Jan');
 });
 
+test('gives both years of a week that spans them', () => {
+  expect(describeFirstWeek('2026-12-28').name).toBe('28 Dec 2026 – 3 Jan 2027');
+});
+
 test.each([
   ['2026-02-02', '02/02'],
   ['2025-02-03', 'Feb 2025'],
