@@ -7,6 +7,7 @@ import type { ImportedLead } from '@/domain/imported-lead';
 import type { Lead } from '@/domain/lead';
 import type { Note } from '@/domain/note';
 import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
+import { toTimestamp } from '@/domain/timestamp';
 
 import { createActivity } from './activity-operations';
 import type { AsyncOperation, OperationContext } from './operation';
@@ -25,7 +26,7 @@ function createRecords(
   labelIds: Pick<Lead, 'sourceId' | 'categoryId'>,
   context: OperationContext,
 ): LeadRecords {
-  const updatedAt = new Date(context.now).toISOString();
+  const updatedAt = toTimestamp(context.now);
   const { source, category, notes, createdAt = updatedAt, ...fields } = importedLead;
   const leadId = context.createId();
   return {

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import map from 'lodash/map';
+import omit from 'lodash/omit';
 import range from 'lodash/range';
 
 import {
@@ -11,6 +12,7 @@ import {
   type Collection,
   type LeadRecord,
   type Partition,
+  type RecordChange,
 } from '@/domain/collection';
 import type { Database, RecordLists } from '@/domain/database';
 import { LABEL_FIELDS, type Label, type LabelCollectionName } from '@/domain/label';
@@ -20,6 +22,12 @@ import type { AsyncOperation, Commit } from './operation';
 
 const RECORD_COLLECTION_NAMES = ['leads', 'notes', 'reminders', 'activities'] as const;
 
+/** Merging or deleting a label is no edit. Editing a lead's label also logs an activity. */
+function isEdit({ before, after }: RecordChange<LeadRecord>): boolean {
+  const labelFields = Object.values(LABEL_FIELDS);
+  return !isEqual(omit(before, labelFields), omit(after, labelFields));
+}
+
 /** Returns the ids of the leads whose fields, notes, reminders or activities differ. */
 function listEditedLeadIds(before: Database, after: Database, partitionIndex: number): string[] {
   return RECORD_COLLECTION_NAMES.flatMap((name) =>
@@ -27,7 +35,7 @@ function listEditedLeadIds(before: Database, after: Database, partitionIndex: nu
       [getPartition<LeadRecord>(before[name], partitionIndex)],
       [getPartition<LeadRecord>(after[name], partitionIndex)],
     )
-      .filter((change) => !isEqual(change.before, change.after))
+      .filter(isEdit)
       .flatMap((change) => change.before ?? change.after ?? [])
       .map(getLeadId),
   );

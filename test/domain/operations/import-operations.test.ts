@@ -2,6 +2,7 @@ import { getDataSet, withRecords, type Database } from '@/domain/database';
 import type { ImportedLead } from '@/domain/imported-lead';
 import type { Lead } from '@/domain/lead';
 import { importLeads } from '@/domain/operations/import-operations';
+import { mergeLabel } from '@/domain/operations/label-operations';
 import { deleteLeads, saveLead } from '@/domain/operations/lead-operations';
 import { addNote, deleteNote } from '@/domain/operations/note-operations';
 import type { Operation } from '@/domain/operations/operation';
@@ -85,6 +86,10 @@ describe('undoImport', () => {
 
   test.each<[string, (lead: Lead) => Operation]>([
     ['a changed field', (lead) => saveLead({ leadId: lead.id, fields: { company: 'Oak' } })],
+    [
+      'a changed category',
+      (lead) => saveLead({ leadId: lead.id, fields: { categoryName: 'Shops' } }),
+    ],
     ['a new note', (lead) => addNote(lead.id, 'Called')],
     [
       'a deleted note',
@@ -131,5 +136,13 @@ describe('undoImport', () => {
     );
 
     expect(getDataSet(await undoImport(commit)(edited, buildContext())).leads).toEqual([]);
+  });
+
+  test('removes a lead whose source was merged', async () => {
+    const commit = await runImport([BO, EK]);
+    const [fair, flyer] = commit.after.sources;
+    const merged = mergeLabel('sources', fair.id, flyer.id)(commit.after, buildContext());
+
+    expect(getDataSet(await undoImport(commit)(merged, buildContext())).leads).toEqual([]);
   });
 });
