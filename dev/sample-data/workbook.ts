@@ -2,6 +2,8 @@ import { strToU8, zipSync } from 'fflate';
 import escape from 'lodash/escape';
 import mapValues from 'lodash/mapValues';
 
+import { formatColumnLetters } from '@/formats/import/column-letters';
+
 const RELATIONSHIPS_URL = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
 /** `dayNumber` is a date cell. */
@@ -15,7 +17,7 @@ interface WorkbookOptions {
   entries?: Record<string, string>;
 }
 
-/** Appends the text of each text cell to `strings`. `rows` can have up to 26 columns. */
+/** Appends the text of each text cell to `strings`. */
 function createRowsXml(rows: WorkbookCell[][], strings: string[]): string {
   const createCellXml = (cell: WorkbookCell, address: string): string => {
     if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
@@ -24,7 +26,7 @@ function createRowsXml(rows: WorkbookCell[][], strings: string[]): string {
   };
   const rowElements = rows.map((cells, rowIndex) => {
     const cellElements = cells.map((cell, columnIndex) =>
-      createCellXml(cell, `${'ABCDEFGHIJKLMNOPQRSTUVWXYZ'[columnIndex]}${rowIndex + 1}`),
+      createCellXml(cell, `${formatColumnLetters(columnIndex)}${rowIndex + 1}`),
     );
     return `<row r="${rowIndex + 1}">${cellElements.join('')}</row>`;
   });

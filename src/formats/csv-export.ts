@@ -10,6 +10,7 @@ import type { Lead } from '@/domain/lead';
 import type { Note } from '@/domain/note';
 import { getStageListener } from '@/domain/progress';
 import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
+import { toTimestamp } from '@/domain/timestamp';
 
 import { escapeCell, escapePhoneCell } from './csv-cell';
 
@@ -33,7 +34,7 @@ export const NOTE_SEPARATOR = ' | ';
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_BREAK = '\r\n';
 const BATCH_ROW_COUNT = 100;
-const NOTES_PROGRESS_SHARE = 0.3;
+const NOTES_GROUPED_FRACTION = 0.3;
 
 type CsvRow = Record<(typeof CSV_COLUMNS)[number], string | number | undefined>;
 type CsvSource = Omit<Database, 'activities' | 'settings'>;
@@ -64,7 +65,7 @@ export async function serializeCsv(
 ): Promise<string[]> {
   const notesByLeadId = await groupNotesByLeadId(
     database.notes,
-    getStageListener(onProgress, 0, NOTES_PROGRESS_SHARE),
+    getStageListener(onProgress, 0, NOTES_GROUPED_FRACTION),
   );
   const nextItems = getNextItemsByLeadId(getAgenda(database));
   const sourceNames = indexLabelNames(database.sources);
@@ -84,7 +85,7 @@ export async function serializeCsv(
       priority: lead.priority,
       status: lead.status,
       estimatedValue: lead.estimatedValue,
-      nextFollowUpAt: nextItem && new Date(nextItem.dueTime).toISOString(),
+      nextFollowUpAt: nextItem && toTimestamp(nextItem.dueTime),
       createdAt: lead.createdAt,
       notes: escapeCell(notes.map((note) => note.body).join(NOTE_SEPARATOR)),
     };
@@ -95,7 +96,7 @@ export async function serializeCsv(
   const batches = await mapInTimeSlices(
     chunk(leads, BATCH_ROW_COUNT),
     (batch) => LINE_BREAK + Papa.unparse(batch.map(createRow), options),
-    getStageListener(onProgress, NOTES_PROGRESS_SHARE, 1),
+    getStageListener(onProgress, NOTES_GROUPED_FRACTION, 1),
   );
   return [BYTE_ORDER_MARK + CSV_COLUMNS.join(','), ...batches];
 }

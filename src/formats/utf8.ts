@@ -21,12 +21,18 @@ export async function encodeUtf8(
   return bytes;
 }
 
-/**
- * Returns the text of `bytes` in consecutive chunks, without a byte-order mark. Runs in time
- * slices, and rejects if `bytes` is not UTF-8.
- */
-export function decodeUtf8(bytes: Uint8Array, onProgress?: ProgressListener): Promise<string[]> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+interface DecodeOptions {
+  /** Rejects at an invalid byte, which otherwise becomes U+FFFD. */
+  fatal?: boolean;
+  onProgress?: ProgressListener;
+}
+
+/** Returns the text in consecutive chunks, without a byte-order mark. Runs in time slices. */
+export function decodeUtf8(
+  bytes: Uint8Array,
+  { fatal = false, onProgress }: DecodeOptions = {},
+): Promise<string[]> {
+  const decoder = new TextDecoder('utf-8', { fatal });
   return mapInTimeSlices(
     range(0, bytes.length, CHUNK_BYTE_COUNT),
     (offset) => decoder.decode(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT), { stream: true }),

@@ -1,8 +1,7 @@
-export interface PickedFile {
+import type { InputFile } from '@/formats/input-file';
+
+export interface PickedFile extends InputFile {
   name: string;
-  /** Known before the content is read. */
-  byteCount: number;
-  readBytes(): Promise<Uint8Array>;
   /** Deletes the app's cached copy of the file. Never rejects. */
   deleteCopy(): Promise<void>;
 }

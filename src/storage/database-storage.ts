@@ -3,6 +3,7 @@ import difference from 'lodash/difference';
 import type { Database } from '@/domain/database';
 import { SCHEMA_VERSION, type Settings } from '@/domain/settings';
 import type { ProgressListener } from '@/domain/time-slicing';
+import { toTimestamp } from '@/domain/timestamp';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import {
@@ -72,7 +73,7 @@ export class DatabaseStorage {
     this.manifest ??= await readManifest(this.storage).catch(() => null);
     const options = { baseKeys: createEmptyChunkKeys(), createId: this.createId, onProgress };
     const chunkKeys = await writeChunks(this.storage, listChangedPartitions(database), options);
-    const replacedAt = new Date(now).toISOString();
+    const replacedAt = toTimestamp(now);
     const replaced = this.manifest ? { replacedAt, chunkKeys: this.manifest.chunkKeys } : undefined;
     await this.replaceManifest({ schemaVersion: SCHEMA_VERSION, chunkKeys, replaced });
     this.storedDatabase = database;

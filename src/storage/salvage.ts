@@ -8,6 +8,7 @@ import type { Lead } from '@/domain/lead';
 import type { Note } from '@/domain/note';
 import type { Reminder } from '@/domain/reminder';
 import type { Settings } from '@/domain/settings';
+import { toTimestamp } from '@/domain/timestamp';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import { isChunkKeyOf, readManifest, type CollectionName } from './manifest';
@@ -34,7 +35,7 @@ function keepExistingId(labels: readonly Label[], id: string | undefined): strin
 
 /** Holds the notes, reminders and activities of a lead whose own record is unreadable. */
 function createSubstituteLead(id: string, index: number, now: number): Lead {
-  const createdAt = new Date(now).toISOString();
+  const createdAt = toTimestamp(now);
   const timestamps = { createdAt, updatedAt: createdAt, statusChangedAt: createdAt };
   const firstName = `Recovered lead ${index + 1}`;
   return { id, firstName, priority: 'medium', status: 'new', ...timestamps };

@@ -62,8 +62,9 @@ export async function writeChunks(
 ): Promise<ChunkKeys> {
   const chunkKeys = { ...baseKeys };
   const writtenKeys: string[] = [];
+  let writtenCount = 0;
   try {
-    for (const [position, { collectionName, index, records }] of partitions.entries()) {
+    for (const { collectionName, index, records } of partitions) {
       const partitionKeys: string[] = [];
       for (const chunk of serializeChunks(records)) {
         const key = createChunkKey(collectionName, createId());
@@ -76,8 +77,9 @@ export async function writeChunks(
         index,
         partitionKeys,
       );
-      if (onProgress && (position + 1) % PARTITIONS_PER_PROGRESS_REPORT === 0) {
-        onProgress((position + 1) / partitions.length);
+      writtenCount++;
+      if (onProgress && writtenCount % PARTITIONS_PER_PROGRESS_REPORT === 0) {
+        onProgress(writtenCount / partitions.length);
         await yieldToEventLoop();
       }
     }

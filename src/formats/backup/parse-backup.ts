@@ -38,11 +38,12 @@ function describeUnparsableText(text: string): string {
 }
 
 async function readJson(bytes: Uint8Array, onProgress?: ProgressListener): Promise<unknown> {
-  const chunks = await decodeUtf8(bytes, getStageListener(onProgress, 0, DECODED_FRACTION)).catch(
-    () => {
-      throw new BackupError(NOT_UTF8_MESSAGE);
-    },
-  );
+  const chunks = await decodeUtf8(bytes, {
+    fatal: true,
+    onProgress: getStageListener(onProgress, 0, DECODED_FRACTION),
+  }).catch(() => {
+    throw new BackupError(NOT_UTF8_MESSAGE);
+  });
   return parseJson(chunks, getStageListener(onProgress, DECODED_FRACTION, PARSED_FRACTION)).catch(
     () => {
       throw new BackupError(describeUnparsableText(chunks.join('')));

@@ -1,6 +1,7 @@
 import type { Database } from '@/domain/database';
 import { SCHEMA_VERSION } from '@/domain/settings';
 import type { ProgressListener } from '@/domain/time-slicing';
+import { toTimestamp } from '@/domain/timestamp';
 
 import { BACKUP_APP_ID } from './backup-schema';
 import { stringifyJson } from './stringify-json';
@@ -11,7 +12,7 @@ function createHeader({ settings }: Database, now: number): object {
   return {
     app: BACKUP_APP_ID,
     schemaVersion: SCHEMA_VERSION,
-    exportedAt: new Date(now).toISOString(),
+    exportedAt: toTimestamp(now),
     settings: { currency, defaultOffsetMin, appearance, schemaVersion: SCHEMA_VERSION },
   };
 }

@@ -41,7 +41,7 @@ export function getDefaultFormat({ regionCode, decimalSeparator }: ImportLocale)
   };
 }
 
-async function weighEvidence<Kind extends keyof ColumnFormat>(
+async function inferFormat<Kind extends keyof ColumnFormat>(
   rows: readonly TableRow[],
   columnIndex: number,
   kind: Kind,
@@ -70,10 +70,10 @@ export async function decideColumnFormat(
 ): Promise<FormatDecision> {
   switch (field) {
     case 'estimatedValue':
-      return weighEvidence(rows, columnIndex, 'amount', getAmountEvidence);
+      return inferFormat(rows, columnIndex, 'amount', getAmountEvidence);
     case 'nextFollowUpAt':
     case 'createdAt':
-      return weighEvidence(rows, columnIndex, 'date', getDateEvidence);
+      return inferFormat(rows, columnIndex, 'date', getDateEvidence);
     default:
       return { isSettled: true, format: {} };
   }

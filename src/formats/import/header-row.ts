@@ -6,12 +6,11 @@ import uniq from 'lodash/uniq';
 import { cleanText } from '@/domain/text';
 
 import { isEmailText, isPhoneText } from './cell-content';
+import { formatColumnLetters } from './column-letters';
 import { findFieldByHeader } from './header-aliases';
 import { hasIdentifyingField } from './import-field';
 import { assertColumnCount, assertRowCount, HEADER_SEARCH_ROW_COUNT } from './limits';
 import { isFilled, type ImportTable, type TableRow } from './table';
-
-const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 function hasContactDetails(row: TableRow): boolean {
   return row.cells.map(String).some((text) => isEmailText(text) || isPhoneText(text));
@@ -41,12 +40,6 @@ function findHeaderRow(rows: readonly TableRow[]): TableRow | undefined {
   return bestRow && getHeaderScore(bestRow) > 0 ? bestRow : findUnknownHeaderRow(leadingRows);
 }
 
-/** Returns "Column A" for `columnIndex` 0 and "Column AA" for 26. */
-function getColumnName(columnIndex: number): string {
-  const firstLetter = ALPHABET.charAt(Math.floor(columnIndex / ALPHABET.length) - 1);
-  return `Column ${firstLetter}${ALPHABET.charAt(columnIndex % ALPHABET.length)}`;
-}
-
 function countColumns(rows: readonly TableRow[]): number {
   return rows.reduce(
     (count, { cells }) =>
@@ -71,7 +64,8 @@ export function createSheetTable(sheetRows: readonly TableRow[]): ImportTable {
   assertRowCount(rows.length);
   const headers = Array.from(
     { length: columnCount },
-    (_, index) => cleanText(String(headerRow?.cells[index] ?? '')) || getColumnName(index),
+    (_, index) =>
+      cleanText(String(headerRow?.cells[index] ?? '')) || `Column ${formatColumnLetters(index)}`,
   );
   return { rowNoun: 'Row', headers, headerRowNumber: headerRow?.rowNumber, rows };
 }

@@ -115,6 +115,14 @@ test('an escaped separator stays in its component', async () => {
   expect(lead).toMatchObject({ company: 'Oak; Ash\\', notes: ['Department: Sales'] });
 });
 
+test('a 2.1 value may escape a comma', async () => {
+  expect((await readCard('2.1', 'FN:Bo', 'ORG:Birch\\, Ltd')).company).toBe('Birch, Ltd');
+});
+
+test('a list of first names gets spaces', async () => {
+  expect((await readCard('3.0', 'N:Ek;Bo,Erik')).firstName).toBe('Bo, Erik');
+});
+
 test('a compact birthday gets hyphens', async () => {
   expect((await readCard('4.0', 'FN:Bo', 'BDAY:19800322')).notes).toEqual(['Birthday: 1980-03-22']);
 });

@@ -39,7 +39,9 @@ describe('cells', () => {
     ['yyyymmdd', '2027-04-03'],
     ['[$-F800]dddd\\,\\ mmmm\\ dd;@', '2027-04-03'],
     ['hh:mm:ss.00', '2027-04-03'],
+    ['[<36526]0;dd/mm/yyyy', '2027-04-03'],
     ['General', 46_480],
+    ['Standard', 46_480],
     ['#,##0.00 [$USD];[Red]-#,##0.00', 46_480],
     ['0 "days"', 46_480],
     ['0 kms', 46_480],
@@ -94,6 +96,13 @@ describe('archives', () => {
     zip.end();
 
     expect(await readRows(Buffer.concat(chunks))).toEqual([['Mara']]);
+  });
+
+  test('an invalid byte is replaced, and the rest is read', async () => {
+    const strings = Buffer.from('<sst><si><t>Name</t></si><si><t>Zoë L</t></si></sst>', 'latin1');
+    const workbook = zipSync({ ...unzipSync(MARA_WORKBOOK), 'xl/sharedStrings.xml': strings });
+
+    expect(await readRows(workbook)).toEqual([['Zo\ufffd L']]);
   });
 
   test('a chart sheet is skipped', async () => {

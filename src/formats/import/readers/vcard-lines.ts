@@ -40,8 +40,8 @@ function upgradeLine(line: string, isVersion21: boolean): string {
   if (valueParts.length === 0 || !(isEncoded || isVersion21)) return line;
   const charset = CHARSET_PARAMETER.exec(head)?.[1] ?? 'utf-8';
   const value = isEncoded ? decodeQuotedPrintable(rawValue, charset) : rawValue;
-  // In 2.1 a backslash escapes only a semicolon.
-  const escapedValue = value.replace(/\\(?!;)/g, '\\\\').replace(/\r\n?|\n/g, '\\n');
+  // In 2.1 a backslash is literal, except before a separator.
+  const escapedValue = value.replace(/\\(?![;,:])/g, '\\\\').replace(/\r\n?|\n/g, '\\n');
   return `${head.replace(ENCODING_PARAMETERS, '').replace(BARE_PARAMETER, ';TYPE=$1')}:${escapedValue}`;
 }
 

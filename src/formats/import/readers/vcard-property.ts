@@ -1,7 +1,7 @@
 /** Captures the name, parameters and value of a line such as `item1.TEL;TYPE="work,fax":123`. */
 const CONTENT_LINE = /^(?:[\w-]+\.)?([^;:]+)(;[^:"]*(?:"[^"]*"[^:"]*)*)?:(.*)$/s;
 const TYPE_PARAMETER = /;type=([^;]*)/g;
-const PREFERRED_PARAMETER = /;pref=1(?:;|$)/;
+const PREFERRED_PARAMETER = /;pref="?1"?(?:;|$)/;
 /** Apple's and Google's files also escape a colon. */
 const ESCAPE_OR_SEPARATOR = /\\[\\;:,n]|[;,]/gi;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
@@ -14,7 +14,6 @@ const SEPARATORS = new Map([
   ['categories', ','],
   ['nickname', ','],
 ]);
-const DATE_PROPERTIES = ['bday', 'anniversary'];
 
 export interface VcardProperty {
   /** In lower case. Empty for a line that is not a property. */
@@ -33,6 +32,12 @@ function listTypes(parameters: string): string[] {
   return PREFERRED_PARAMETER.test(parameters) ? [...types, 'pref'] : types;
 }
 
+/** Adds hyphens to the date "19800322", and a space to the names "John,Paul". */
+function formatValue(name: string, value: string): string {
+  if (name === 'bday' || name === 'anniversary') return value.replace(COMPACT_DATE, '$1-$2-$3');
+  return name === 'n' ? value.replace(/,(?=\S)/g, ', ') : value;
+}
+
 /** Resolves the escapes of `value`, and splits it at each unescaped `separator`. */
 function splitValue(value: string, separator: string | undefined): string[] {
   const text = value.replace(ESCAPE_OR_SEPARATOR, (match) => {
@@ -47,12 +52,9 @@ export function parseProperty(line: string): VcardProperty {
   const [, rawName, parameters = '', rawValue = ''] = CONTENT_LINE.exec(line) ?? [];
   if (!rawName) return { name: '', types: [], values: [line.trim()] };
   const name = rawName.toLowerCase();
-  const value = DATE_PROPERTIES.includes(name)
-    ? rawValue.replace(COMPACT_DATE, '$1-$2-$3')
-    : rawValue;
   return {
     name,
     types: listTypes(parameters.toLowerCase()),
-    values: splitValue(value, SEPARATORS.get(name)),
+    values: splitValue(formatValue(name, rawValue), SEPARATORS.get(name)),
   };
 }

@@ -1,5 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 
+import { toTimestamp } from '@/domain/timestamp';
+
 import { splitDate, type DateParts } from './date-parts';
 import type { FormatEvidence, Reading } from './reading';
 
@@ -55,5 +57,5 @@ export function parseDate(text: string, format: DateFormat, defaultHour: number)
   const parts = splitDate(text);
   const time = parts ? getTime(parts, format, defaultHour) : NaN;
   if (Number.isNaN(time)) return { problem: 'isn’t a whole date, such as 2027-04-23' };
-  return { value: new Date(time).toISOString() };
+  return { value: toTimestamp(time) };
 }

@@ -13,11 +13,19 @@ const DATE_FORMAT_IDS = [range(14, 23), range(27, 37), range(45, 48), range(50, 
   .map(String);
 /** Quoted, escaped and padding characters, and bracketed colors, conditions and locales. */
 const FORMAT_LITERAL = /"[^"]*"|[\\_*].|\[[^\]]*\]/g;
+/** Includes fractions of seconds, and the East Asian weekday (`aaa`) and year (`e`, `ggge`). */
+const DATE_TOKEN = /am\/pm|a\/p|s[.,]0+|a{3,}|g*e|[dmyhs]/gi;
+const OTHER_TOKEN = /[a-z0#?%]/i;
 
-/** `aaa` is an East Asian weekday. A zero belongs to a number, except in fractions of seconds. */
+/** A code has up to four sections. One that holds only date tokens makes it a date format. */
 function isDateFormatCode(formatCode: string): boolean {
-  const tokens = formatCode.replace(FORMAT_LITERAL, '');
-  return /[dmyhs]|aaa/i.test(tokens) && !/[#?]|(?<!s[.,]0*)0/i.test(tokens);
+  return formatCode
+    .replace(FORMAT_LITERAL, '')
+    .split(';')
+    .some((section) => {
+      const remainder = section.replace(DATE_TOKEN, '');
+      return remainder !== section && !OTHER_TOKEN.test(remainder);
+    });
 }
 
 /** Returns, for each style index, whether that style shows a number as a date. */

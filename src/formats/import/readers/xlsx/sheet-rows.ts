@@ -1,12 +1,11 @@
 import type { ProgressListener } from '@/domain/time-slicing';
 import { unescapeCell } from '@/formats/csv-cell';
+import { parseColumnLetters } from '@/formats/import/column-letters';
 import { assertColumnCount } from '@/formats/import/limits';
 import type { Cell, TableRow } from '@/formats/import/table';
 
 import { formatDayNumber, formatIsoDate } from './date-cells';
 import { decodeEscapedCharacters, findChild, mapElements, type XmlElement } from './xml-elements';
-
-const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** What the cells of every sheet refer to. */
 export interface CellContext {
@@ -53,21 +52,12 @@ function readCell(element: XmlElement, context: CellContext): Cell {
   return type === 'd' ? formatIsoDate(value) : decodeCellText(value);
 }
 
-/** Returns 0 for `address` "A7" and 26 for "AA7". */
-function getColumnIndex(address: string): number {
-  let columnNumber = 0;
-  for (const letter of address.replace(/\d+$/, '')) {
-    columnNumber = columnNumber * ALPHABET.length + ALPHABET.indexOf(letter) + 1;
-  }
-  return columnNumber - 1;
-}
-
 function readCells(row: XmlElement, context: CellContext): Cell[] {
   const cells: Cell[] = [];
   let columnIndex = -1;
   for (const element of row.children) {
     const address = element.attributes.r;
-    columnIndex = address ? getColumnIndex(address) : columnIndex + 1;
+    columnIndex = address ? parseColumnLetters(address.replace(/\d+$/, '')) : columnIndex + 1;
     const cell = readCell(element, context);
     if (cell === '') continue;
     assertColumnCount(columnIndex + 1);
