@@ -233,3 +233,14 @@ test('?storage=failing reports a failed save', async () => {
 
   await findText(page, /^Couldn.t save — try again$/).waitFor();
 });
+
+test('a refused save focuses the first invalid field', async () => {
+  await loadPreview(page, server.url, { leadCount: 0 });
+  await pressControl(page, 'Add lead');
+  await fillField(page, 'Email', 'mara@birch');
+  await fillField(page, 'First name', 'Mara');
+
+  await pressControl(page, 'Save lead');
+
+  await page.locator('input:focus[aria-label="Email"]').waitFor();
+});
