@@ -24,7 +24,7 @@ async function pressInSettings(page: Page, ...controlNames: (string | RegExp)[])
 
 async function pickBackup(page: Page): Promise<void> {
   const database = createDatabase(createSampleData({ leadCount: 96, seed: 2, now: BACKUP_TIME }));
-  const content = (await serializeBackup(database, BACKUP_TIME)).join('');
+  const content = Buffer.from(await serializeBackup(database, BACKUP_TIME)).toString();
   await pickFile(page, 'Restore backup', { name: 'backup.json', content });
   await findText(page, 'Replace all data?').waitFor();
 }

@@ -18,9 +18,7 @@ async function inspectBackup(): Promise<void> {
 
   const backup = await readBackupFile(await openInputFile(fileName));
   process.stdout.write(
-    values.csv
-      ? (await serializeCsv(backup)).join('')
-      : `${JSON.stringify(getRecordCounts(backup))}\n`,
+    values.csv ? await serializeCsv(backup) : `${JSON.stringify(getRecordCounts(backup))}\n`,
   );
 }
 

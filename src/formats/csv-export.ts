@@ -13,6 +13,7 @@ import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
 import { toTimestamp } from '@/domain/timestamp';
 
 import { escapeCell, escapePhoneCell } from './csv-cell';
+import { encodeUtf8, type FileBytes } from './utf8';
 
 export const CSV_COLUMNS = [
   'firstName',
@@ -58,11 +59,11 @@ async function groupNotesByLeadId(
   return notesByLeadId;
 }
 
-/** Returns the text of the file in consecutive chunks: one row for each lead, oldest first. */
+/** Returns one row for each lead, oldest first. */
 export async function serializeCsv(
   database: CsvSource,
   onProgress?: ProgressListener,
-): Promise<string[]> {
+): Promise<FileBytes> {
   const notesByLeadId = await groupNotesByLeadId(
     database.notes,
     getStageListener(onProgress, 0, NOTES_GROUPED_FRACTION),
@@ -93,10 +94,11 @@ export async function serializeCsv(
 
   const leads = sortBy(listRecords(database.leads), (lead) => lead.createdAt);
   const options = { columns: [...CSV_COLUMNS], header: false, newline: LINE_BREAK };
-  const batches = await mapInTimeSlices(
-    chunk(leads, BATCH_ROW_COUNT),
-    (batch) => LINE_BREAK + Papa.unparse(batch.map(createRow), options),
+  const textFactories = chunk(leads, BATCH_ROW_COUNT).map(
+    (batch) => () => LINE_BREAK + Papa.unparse(batch.map(createRow), options),
+  );
+  return encodeUtf8(
+    [() => BYTE_ORDER_MARK + CSV_COLUMNS.join(','), ...textFactories],
     getStageListener(onProgress, NOTES_GROUPED_FRACTION, 1),
   );
-  return [BYTE_ORDER_MARK + CSV_COLUMNS.join(','), ...batches];
 }

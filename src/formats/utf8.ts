@@ -5,13 +5,22 @@ import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
 
 const CHUNK_BYTE_COUNT = 64 * 1024;
 
-/** Returns the UTF-8 bytes of `texts.join('')`. Runs in time slices. */
+export type FileBytes = Uint8Array<ArrayBuffer>;
+
+/**
+ * Returns the UTF-8 bytes of the joined results of `textFactories`. Runs in time slices, and
+ * holds one of the texts in memory at a time.
+ */
 export async function encodeUtf8(
-  texts: readonly string[],
+  textFactories: readonly (() => string)[],
   onProgress?: ProgressListener,
-): Promise<Uint8Array<ArrayBuffer>> {
+): Promise<FileBytes> {
   const encoder = new TextEncoder();
-  const chunks = await mapInTimeSlices(texts, (text) => encoder.encode(text), onProgress);
+  const chunks = await mapInTimeSlices(
+    textFactories,
+    (createText) => encoder.encode(createText()),
+    onProgress,
+  );
   const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
   let offset = 0;
   await mapInTimeSlices(chunks, (chunk) => {

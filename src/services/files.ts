@@ -1,4 +1,5 @@
 import type { InputFile } from '@/formats/input-file';
+import type { FileBytes } from '@/formats/utf8';
 
 export interface PickedFile extends InputFile {
   name: string;
@@ -9,7 +10,7 @@ export interface PickedFile extends InputFile {
 export interface ExportedFile {
   name: string;
   mimeType: 'application/json' | 'text/csv';
-  bytes: Uint8Array<ArrayBuffer>;
+  bytes: FileBytes;
 }
 
 export interface FileService {

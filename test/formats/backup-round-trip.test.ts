@@ -5,7 +5,6 @@ import { withNotificationId } from '@/domain/notification-schedule';
 import { restoreSnapshot } from '@/domain/operations/restore-operations';
 import { serializeBackup } from '@/formats/backup/serialize-backup';
 import { serializeJsonExport } from '@/formats/json-export';
-import { encodeUtf8 } from '@/formats/utf8';
 import { createSampleData } from '@dev/sample-data/sample-data';
 import { parseBackup } from '@test/support/backup-files';
 import { buildContext, buildDatabase, buildLead, NOW } from '@test/support/builders';
@@ -23,7 +22,7 @@ test.each([
   const property = fc.asyncProperty(dataSetArbitrary, async (dataSet) => {
     const reminders = dataSet.reminders.map(withNotificationId);
     const database = createDatabase({ ...dataSet, reminders });
-    const bytes = await encodeUtf8(await serialize(database, NOW));
+    const bytes = await serialize(database, NOW);
 
     const restored = await restoreFile(bytes);
 
@@ -37,7 +36,7 @@ test.each([
 test('records keep their order across validation batches', async () => {
   const database = createDatabase(createSampleData({ leadCount: 200, seed: 1, now: NOW }));
 
-  const restored = await restoreFile(await encodeUtf8(await serializeBackup(database, NOW)));
+  const restored = await restoreFile(await serializeBackup(database, NOW));
 
   expect(restored.activities).toEqual(database.activities);
 });
@@ -46,7 +45,9 @@ test('a backup is standard JSON with the documented fields', async () => {
   const lead = buildLead();
 
   expect(
-    JSON.parse((await serializeBackup(buildDatabase({ leads: [lead] }), NOW)).join('')),
+    JSON.parse(
+      Buffer.from(await serializeBackup(buildDatabase({ leads: [lead] }), NOW)).toString(),
+    ),
   ).toEqual({
     app: 'lead-tracker',
     schemaVersion: 1,
@@ -68,15 +69,15 @@ test('a JSON export names the source and category of a lead', async () => {
     categories: [{ id: 'category', name: 'Buyers' }],
   });
 
-  expect(JSON.parse((await serializeJsonExport(database, NOW)).join('')).leads).toMatchObject([
-    { source: 'Referral', category: 'Buyers' },
-  ]);
+  expect(
+    JSON.parse(Buffer.from(await serializeJsonExport(database, NOW)).toString()).leads,
+  ).toMatchObject([{ source: 'Referral', category: 'Buyers' }]);
 });
 
 test('a JSON export is indented by two spaces', async () => {
   const database = buildDatabase({ leads: [buildLead(), buildLead()] });
 
-  const text = (await serializeJsonExport(database, NOW)).join('');
+  const text = Buffer.from(await serializeJsonExport(database, NOW)).toString();
 
   expect(text).toBe(`${JSON.stringify(JSON.parse(text), null, 2)}\n`);
 });

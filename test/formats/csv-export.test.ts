@@ -10,12 +10,12 @@ const HEADER =
   'firstName,lastName,company,phone,email,source,category,priority,status,estimatedValue,nextFollowUpAt,createdAt,notes';
 
 async function exportRows(dataSet: Partial<DataSet>) {
-  const text = (await serializeCsv(buildDatabase(dataSet))).join('');
+  const text = Buffer.from(await serializeCsv(buildDatabase(dataSet))).toString();
   return Papa.parse<Record<string, string>>(text, { header: true, delimiter: ',' }).data;
 }
 
 test('an empty database exports the byte-order mark and the header', async () => {
-  expect((await serializeCsv(buildDatabase())).join('')).toBe(`\ufeff${HEADER}`);
+  expect(Buffer.from(await serializeCsv(buildDatabase())).toString()).toBe(`\ufeff${HEADER}`);
 });
 
 test('a lead is one row, quoted where needed', async () => {
@@ -29,7 +29,7 @@ test('a lead is one row, quoted where needed', async () => {
     estimatedValue: 5000.5,
     nextFollowUpAt: '2027-01-20T09:00:00.000Z',
   });
-  const text = (
+  const text = Buffer.from(
     await serializeCsv(
       buildDatabase({
         leads: [lead],
@@ -37,8 +37,8 @@ test('a lead is one row, quoted where needed', async () => {
         sources: [{ id: 'source', name: 'Referral' }],
         categories: [{ id: 'category', name: 'Buyers' }],
       }),
-    )
-  ).join('');
+    ),
+  ).toString();
 
   expect(text.split('\r\n')[1]).toBe(
     'Mara,Lindqvist,"Birch, ""Oak"" & Co",07700 900123,mara@birch.example,Referral,Buyers,medium,new,5000.5,2027-01-20T09:00:00.000Z,2027-01-08T09:00:00.000Z,Prefers mornings',

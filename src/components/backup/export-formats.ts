@@ -1,15 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
 import type { Database } from '@/domain/database';
-import { getStageListener } from '@/domain/progress';
 import type { ProgressListener } from '@/domain/time-slicing';
 import { serializeBackup } from '@/formats/backup/serialize-backup';
 import { serializeCsv } from '@/formats/csv-export';
 import { serializeJsonExport } from '@/formats/json-export';
-import { encodeUtf8 } from '@/formats/utf8';
+import type { FileBytes } from '@/formats/utf8';
 import type { ExportedFile } from '@/services/files';
-
-const SERIALIZED_FRACTION = 0.7;
 
 export interface ExportFormat {
   title: string;
@@ -18,7 +15,7 @@ export interface ExportFormat {
   baseName: string;
   extension: string;
   mimeType: ExportedFile['mimeType'];
-  serialize: (database: Database, now: number, onProgress: ProgressListener) => Promise<string[]>;
+  serialize: (database: Database, now: number, onProgress?: ProgressListener) => Promise<FileBytes>;
 }
 
 const BACKUP_FORMAT: ExportFormat = {
@@ -67,11 +64,5 @@ export async function createExportedFile(
 ): Promise<ExportedFile> {
   const now = Date.now();
   const name = `${baseName}-${lightFormat(now, 'yyyy-MM-dd-HHmm')}.${extension}`;
-  const chunks = await serialize(
-    database,
-    now,
-    getStageListener(onProgress, 0, SERIALIZED_FRACTION),
-  );
-  const bytes = await encodeUtf8(chunks, getStageListener(onProgress, SERIALIZED_FRACTION, 1));
-  return { name, mimeType, bytes };
+  return { name, mimeType, bytes: await serialize(database, now, onProgress) };
 }

@@ -2,9 +2,10 @@ import type { Database } from '@/domain/database';
 import { SCHEMA_VERSION } from '@/domain/settings';
 import type { ProgressListener } from '@/domain/time-slicing';
 import { toTimestamp } from '@/domain/timestamp';
+import type { FileBytes } from '@/formats/utf8';
 
 import { BACKUP_APP_ID } from './backup-schema';
-import { stringifyJson } from './stringify-json';
+import { encodeJson } from './encode-json';
 
 /** Returns the fields that precede the record lists. `now` is in epoch milliseconds. */
 function createHeader({ settings }: Database, now: number): object {
@@ -17,13 +18,12 @@ function createHeader({ settings }: Database, now: number): object {
   };
 }
 
-/** Returns the text of the file in consecutive chunks. */
 export function serializeBackup(
   database: Database,
   now: number,
   onProgress?: ProgressListener,
   indentWidth = 0,
-): Promise<string[]> {
+): Promise<FileBytes> {
   const { sources, categories, leads, notes, reminders, activities } = database;
   const lists = {
     sources: [sources],
@@ -33,5 +33,5 @@ export function serializeBackup(
     reminders,
     activities,
   };
-  return stringifyJson({ header: createHeader(database, now), lists }, indentWidth, onProgress);
+  return encodeJson({ header: createHeader(database, now), lists }, indentWidth, onProgress);
 }

@@ -47,7 +47,7 @@ describe('a reminder that has the id of a lead', () => {
     const reminders = [buildReminder(owner, { id }), buildReminder(owner, { id: otherId })];
     const restored = applyRestore(buildDatabase({ leads: [owner], reminders }));
 
-    const backup = await parseBackup((await serializeBackup(restored, NOW)).join(''));
+    const backup = await parseBackup(await serializeBackup(restored, NOW));
 
     expect(listRecords(backup.reminders)).toHaveLength(2);
   });

@@ -65,7 +65,7 @@ async function exportLeads(exportedLeads: ExportedLead[]) {
     exported.notes.map((body) => buildNote(leads[index], { body })),
   );
   const labels = { sources: listLabels('source'), categories: listLabels('category') };
-  return (await serializeCsv(buildDatabase({ leads, notes, ...labels }))).join('');
+  return Buffer.from(await serializeCsv(buildDatabase({ leads, notes, ...labels }))).toString();
 }
 
 async function importWithDuplicates(csv: string) {
@@ -108,7 +108,7 @@ test('the notes of an exported lead come back as separate notes', async () => {
   const notes = bodies.map((body) => buildNote(lead, { body }));
 
   const [imported] = await importWithDuplicates(
-    (await serializeCsv(buildDatabase({ leads: [lead], notes }))).join(''),
+    Buffer.from(await serializeCsv(buildDatabase({ leads: [lead], notes }))).toString(),
   );
 
   expect(imported.notes).toEqual(bodies);

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
-import { mapInTimeSlices, type ProgressListener } from '@/domain/time-slicing';
+import type { ProgressListener } from '@/domain/time-slicing';
+import { encodeUtf8, type FileBytes } from '@/formats/utf8';
 
 const PLACEHOLDER = '<batch>';
 const QUOTED_PLACEHOLDER = new RegExp(`\\s*"${PLACEHOLDER}"`);
@@ -19,20 +20,18 @@ function stringifyBatch(records: Batch, indentWidth: number): string {
   return text.slice(text.indexOf('[', 1) + 1, text.lastIndexOf('}') + 1);
 }
 
-/** Returns the JSON of `{ ...header, ...lists }` in consecutive chunks. Runs in time slices. */
-export async function stringifyJson(
+/** Returns the JSON of `{ ...header, ...lists }` as UTF-8. Runs in time slices. */
+export function encodeJson(
   { header, lists }: JsonDocument,
   indentWidth: number,
   onProgress?: ProgressListener,
-): Promise<string[]> {
+): Promise<FileBytes> {
   const filledLists = mapValues(lists, (batches) => batches.filter((batch) => batch.length > 0));
   const placeholders = mapValues(filledLists, (batches) => batches.map(() => PLACEHOLDER));
   const template = JSON.stringify({ ...header, ...placeholders }, null, indentWidth);
   const separators = template.split(QUOTED_PLACEHOLDER);
-  const chunks = await mapInTimeSlices(
-    Object.values(filledLists).flat(),
-    (batch, index) => separators[index] + stringifyBatch(batch, indentWidth),
-    onProgress,
-  );
-  return [...chunks, `${separators.at(-1)}\n`];
+  const textFactories = Object.values(filledLists)
+    .flat()
+    .map((batch, index) => () => separators[index] + stringifyBatch(batch, indentWidth));
+  return encodeUtf8([...textFactories, () => `${separators.at(-1)}\n`], onProgress);
 }
