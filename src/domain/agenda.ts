@@ -57,7 +57,7 @@ function buildAgenda(leads: readonly Lead[], reminders: readonly Reminder[]): Ag
   return items.sort(compareDueTimes);
 }
 
-const buildPartitionAgenda = memoizeByReference(buildAgenda);
+export const buildPartitionAgenda = memoizeByReference(buildAgenda);
 
 function listPartitionAgendas({ leads, reminders }: AgendaSource): AgendaItem[][] {
   return leads.map((partition, index) =>

@@ -1,25 +1,24 @@
 import type { Activity } from './activity';
-import type { Collection, Partition } from './collection';
-import { memoizeByReference } from './memoize';
+import { getRecordsOfLead, type Collection } from './collection';
 
 export function isLoggedContact(activity: Activity): boolean {
   return activity.kind === 'contact_logged';
 }
 
-const listPartitionContacts = memoizeByReference((partition: Partition<Activity>): Activity[] =>
-  partition.filter((activity) => isLoggedContact(activity) || activity.channel),
-);
-
 /** Maps each lead id to its latest logged contact, of any outcome, or completed call or meeting. */
-export const getLastContactsByLeadId = memoizeByReference(
-  (activities: Collection<Activity>): ReadonlyMap<string, Activity> => {
-    const lastContacts = new Map<string, Activity>();
-    for (const partition of activities) {
-      for (const contact of listPartitionContacts(partition)) {
-        const lastContact = lastContacts.get(contact.leadId);
-        if (!lastContact || contact.at >= lastContact.at) lastContacts.set(contact.leadId, contact);
-      }
-    }
-    return lastContacts;
-  },
-);
+export function indexLastContacts(activities: readonly Activity[]): Map<string, Activity> {
+  const lastContacts = new Map<string, Activity>();
+  for (const activity of activities) {
+    if (!isLoggedContact(activity) && !activity.channel) continue;
+    const lastContact = lastContacts.get(activity.leadId);
+    if (!lastContact || activity.at >= lastContact.at) lastContacts.set(activity.leadId, activity);
+  }
+  return lastContacts;
+}
+
+export function findLastContact(
+  activities: Collection<Activity>,
+  leadId: string,
+): Activity | undefined {
+  return indexLastContacts(getRecordsOfLead(activities, leadId)).get(leadId);
+}

@@ -1,17 +1,9 @@
-import { subDays } from 'date-fns/subDays';
-
-import { getAgenda, getNextItemsByLeadId } from './agenda';
+import { listLeadsNeedingAttention, type Attention } from './attention';
 import { listRecords } from './collection';
 import type { Database } from './database';
 import type { Label } from './label';
-import { getLastContactsByLeadId } from './last-contact';
-import { isOpenStatus, type Lead, type LeadStatus, type Priority } from './lead';
+import type { Lead, LeadStatus, Priority } from './lead';
 import { toTimestamp } from './timestamp';
-
-export const RECENT_CONTACT_DAY_COUNT = 14;
-
-/** Both values select open leads only. */
-export type Attention = 'no-follow-up' | 'no-recent-contact';
 
 /** A lead must match every field, and any one value of a list. An empty list matches every lead. */
 export interface LeadFilter {
@@ -28,32 +20,13 @@ export interface LeadFilter {
 
 type LeadPredicate = (lead: Lead) => boolean;
 
-function createAttentionPredicate(
-  database: Database,
-  attention: Attention,
-  now: number,
-): LeadPredicate {
-  if (attention === 'no-follow-up') {
-    const nextItems = getNextItemsByLeadId(getAgenda(database));
-    return (lead) => isOpenStatus(lead.status) && !nextItems.has(lead.id);
-  }
-  const lastContacts = getLastContactsByLeadId(database.activities);
-  const cutoffAt = subDays(now, RECENT_CONTACT_DAY_COUNT).toISOString();
-  return (lead) =>
-    isOpenStatus(lead.status) && (lastContacts.get(lead.id)?.at ?? lead.createdAt) <= cutoffAt;
-}
-
-function listPredicates(
-  database: Database,
-  { statuses, priorities, sourceIds, categoryIds, attention, createdSince }: Partial<LeadFilter>,
-  now: number,
-): LeadPredicate[] {
+function listPredicates(filter: Partial<LeadFilter>): LeadPredicate[] {
+  const { statuses, priorities, sourceIds, categoryIds, createdSince } = filter;
   const predicates: LeadPredicate[] = [];
   if (statuses?.length) predicates.push((lead) => statuses.includes(lead.status));
   if (priorities?.length) predicates.push((lead) => priorities.includes(lead.priority));
   if (sourceIds?.length) predicates.push((lead) => sourceIds.includes(lead.sourceId ?? null));
   if (categoryIds?.length) predicates.push((lead) => categoryIds.includes(lead.categoryId ?? null));
-  if (attention) predicates.push(createAttentionPredicate(database, attention, now));
   if (createdSince !== undefined) {
     const createdSinceAt = toTimestamp(createdSince);
     predicates.push((lead) => lead.createdAt >= createdSinceAt);
@@ -67,10 +40,10 @@ export function filterLeads(
   filter: Partial<LeadFilter>,
   now: number,
 ): readonly Lead[] {
-  return listPredicates(database, filter, now).reduce(
-    (leads, predicate) => leads.filter(predicate),
-    listRecords(database.leads),
-  );
+  const candidates = filter.attention
+    ? listLeadsNeedingAttention(database, filter.attention, now)
+    : listRecords(database.leads);
+  return listPredicates(filter).reduce((leads, predicate) => leads.filter(predicate), candidates);
 }
 
 function keepExistingIds(

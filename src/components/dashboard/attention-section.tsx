@@ -5,8 +5,8 @@ import { RowCard } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
+import { listLeadsNeedingAttention, type Attention } from '@/domain/attention';
 import { formatCount } from '@/domain/count-format';
-import { filterLeads, type Attention } from '@/domain/lead-filter';
 import { useDatabase, useNow } from '@/hooks/use-app-state';
 import { useOpenLeads } from '@/navigation/use-app-navigation';
 
@@ -20,7 +20,7 @@ function AttentionRow({ attention, icon }: AttentionRowProps): ReactNode {
   const database = useDatabase();
   const now = useNow();
   const title = ATTENTION_NAMES[attention];
-  const leadCount = filterLeads(database, { attention }, now).length;
+  const leadCount = listLeadsNeedingAttention(database, attention, now).length;
   if (leadCount === 0) return <ListRow icon="checkmark" title={title} value="None" />;
   return (
     <ListRow

@@ -11,7 +11,7 @@ import { useOpenOverlay } from '@/components/ui/overlay';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { getLeadAgenda } from '@/domain/agenda';
-import { getLastContactsByLeadId } from '@/domain/last-contact';
+import { findLastContact } from '@/domain/last-contact';
 import type { Lead } from '@/domain/lead';
 import { useDatabase, useNow } from '@/hooks/use-app-state';
 import { useDateFormatter } from '@/hooks/use-formatters';
@@ -53,7 +53,7 @@ export function FollowUpSection({ lead }: { lead: Lead }): ReactNode {
   const openOverlay = useOpenOverlay();
   const items = getLeadAgenda(database, lead.id);
   const nextTime = items[0]?.dueTime;
-  const lastContact = getLastContactsByLeadId(database.activities).get(lead.id);
+  const lastContact = findLastContact(database.activities, lead.id);
 
   return (
     <>

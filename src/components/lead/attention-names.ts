@@ -1,4 +1,4 @@
-import { RECENT_CONTACT_DAY_COUNT, type Attention } from '@/domain/lead-filter';
+import { RECENT_CONTACT_DAY_COUNT, type Attention } from '@/domain/attention';
 
 export const ATTENTION_NAMES: Record<Attention, string> = {
   'no-follow-up': 'No follow-up',
