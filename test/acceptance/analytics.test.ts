@@ -141,7 +141,7 @@ test('workflow: analytics charts the contacts per week', async () => {
   expect(await readChartColumns('Contacts per week')).toEqual([
     '16 Dec 2026 – 20 Dec 2026: 1 contact',
     '21 Dec 2026 – 27 Dec 2026: 0 contacts',
-    '28 Dec 2026 – Sun 3 Jan: 0 contacts',
+    '28 Dec 2026 – 3 Jan 2027: 0 contacts',
     'Mon 4 Jan – Sun 10 Jan: 2 contacts',
     'This week: 1 contact',
   ]);
