@@ -43,9 +43,3 @@ export function foldText(text: string): string {
     .replace(/ς/g, 'σ')
     .replace(/[‘’]/g, "'");
 }
-
-/** Orders by UTF-16 code unit. `Intl.Collator` is too slow on Hermes to sort thousands of items. */
-export function compareText(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
-}
