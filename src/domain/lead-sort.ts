@@ -65,6 +65,7 @@ export function sortLeads(leads: readonly Lead[], sort: LeadSort, source: SortSo
         (first, second) => second - first,
       );
     case 'name':
+      // `Intl.Collator` is too slow on Hermes to sort thousands of names.
       return sortByKey(leads, (lead) => foldText(getDisplayName(lead)));
   }
 }
