@@ -7,7 +7,7 @@ const SECONDS_PER_DAY = 24 * 60 * 60;
 /** The day number of 1 January 1970 in each date system. */
 const UNIX_EPOCH_DAY_NUMBERS = { system1900: 25_569, system1904: 24_107 };
 
-/** The built-in date and time formats of ECMA-376 §18.8.30, with the East Asian and Thai ones. */
+/** The ids of the built-in date and time formats, with the East Asian and Thai ones. */
 const DATE_FORMAT_IDS = [range(14, 23), range(27, 37), range(45, 48), range(50, 59), range(71, 82)]
   .flat()
   .map(String);

@@ -51,10 +51,7 @@ async function readTables(
   return tables;
 }
 
-/**
- * Returns one table for each sheet. Every step runs in time slices, which the workbook libraries
- * that fit React Native do not offer: they block for seconds on 10,000 rows.
- */
+/** Returns one table for each sheet. Runs in time slices, since a large workbook takes seconds. */
 export async function readXlsx(
   bytes: Uint8Array,
   onProgress?: ProgressListener,
